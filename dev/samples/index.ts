@@ -1,0 +1,2 @@
+export { SAMPLE_VIDEOS } from './catalogue';
+export type { SampleVideo } from './sample-video';
