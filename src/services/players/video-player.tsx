@@ -1,0 +1,158 @@
+import * as ExpoVideo from 'expo-video';
+import type { FC } from 'react';
+
+import { rejectOnTimeout } from '../reject-on-timeout';
+import type { VideoPlayer } from '../video-player';
+
+const LOAD_TIMEOUT_MS = 20_000;
+const TIME_UPDATE_INTERVAL_S = 0.05;
+
+/** A plain object, because VideoView does not accept a Unistyles style on every platform. */
+const FILL_STYLE = { width: '100%', height: '100%' } as const;
+
+interface VideoSurfaceProps {
+    player: ExpoVideo.VideoPlayer;
+}
+
+const VideoSurface: FC<VideoSurfaceProps> = ({ player }) => (
+    <ExpoVideo.VideoView
+        player={player}
+        style={FILL_STYLE}
+        contentFit="cover"
+        // Android's default SurfaceView cannot be clipped, overlapped or mirrored.
+        surfaceType="textureView"
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+        playsInline
+    />
+);
+
+function createExpoPlayer(videoUri: string): ExpoVideo.VideoPlayer {
+    const player = ExpoVideo.createVideoPlayer(videoUri);
+
+    player.muted = true;
+    player.allowsExternalPlayback = false;
+    // The native defaults of these two differ from the documented ones.
+    player.audioMixingMode = 'mixWithOthers';
+    player.preservesPitch = true;
+
+    return player;
+}
+
+export function createVideoPlayer(videoUri: string): VideoPlayer {
+    const timeListeners = new Set<(timeMs: number) => void>();
+    /** Null after `release`, because any access to a released native player throws. */
+    let player: ExpoVideo.VideoPlayer | null = createExpoPlayer(videoUri);
+    let speed = 1;
+    let isPlaying = false;
+    let isScrubbing = false;
+    let scrubTargetMs: number | null = null;
+
+    // Reading `player.currentTime` blocks on Android's main thread, so only payloads are used.
+    player.addListener('timeUpdate', ({ currentTime }) => {
+        timeListeners.forEach((listener) => listener(currentTime * 1000));
+    });
+
+    let stopLoading: () => void;
+    const loadResult = new Promise<Error | null>((resolve) => {
+        const handleStatus = ({ status, error }: ExpoVideo.StatusChangeEventPayload): void => {
+            if (status === 'readyToPlay') {
+                resolve(null);
+            } else if (status === 'error') {
+                resolve(new Error(`videoUri ${videoUri} failed to load: ${error?.message}`));
+            }
+        };
+
+        stopLoading = () => resolve(null);
+        player?.addListener('statusChange', handleStatus);
+        handleStatus({ status: player?.status ?? 'idle' });
+    });
+
+    function assignProperties(properties: Partial<ExpoVideo.VideoPlayer>): void {
+        if (player) {
+            Object.assign(player, properties);
+        }
+    }
+
+    function updateTimeInterval(): void {
+        assignProperties({
+            timeUpdateEventInterval: timeListeners.size > 0 ? TIME_UPDATE_INTERVAL_S : 0,
+        });
+    }
+
+    return {
+        View: () => player && <VideoSurface player={player} />,
+
+        async waitUntilReady() {
+            const error = await rejectOnTimeout(loadResult, LOAD_TIMEOUT_MS, `Loading ${videoUri}`);
+
+            if (error) {
+                throw error;
+            }
+        },
+
+        play() {
+            isPlaying = true;
+            assignProperties({ playbackRate: speed });
+            player?.play();
+        },
+
+        pause() {
+            isPlaying = false;
+            player?.pause();
+        },
+
+        seekTo(timeMs) {
+            scrubTargetMs = isScrubbing ? timeMs : null;
+            assignProperties({ currentTime: timeMs / 1000 });
+        },
+
+        setSpeed(newSpeed) {
+            speed = newSpeed;
+
+            // On iOS, assigning `playbackRate` starts a paused player.
+            if (isPlaying) {
+                assignProperties({ playbackRate: speed });
+            }
+        },
+
+        setMuted(isMuted) {
+            assignProperties({ muted: isMuted });
+        },
+
+        setScrubbing(scrubbingModeEnabled) {
+            isScrubbing = scrubbingModeEnabled;
+            assignProperties({ scrubbingModeOptions: { scrubbingModeEnabled } });
+
+            // In scrubbing mode iOS drops a seek to the last target of the previous scrub.
+            if (!isScrubbing && scrubTargetMs !== null) {
+                assignProperties({ currentTime: scrubTargetMs / 1000 });
+                scrubTargetMs = null;
+            }
+        },
+
+        addTimeListener(listener) {
+            timeListeners.add(listener);
+            updateTimeInterval();
+
+            return () => {
+                timeListeners.delete(listener);
+                updateTimeInterval();
+            };
+        },
+
+        addEndListener(listener) {
+            const subscription = player?.addListener('playToEnd', listener);
+
+            return () => subscription?.remove();
+        },
+
+        release() {
+            stopLoading();
+            timeListeners.clear();
+            updateTimeInterval();
+            player?.release();
+            player = null;
+        },
+    };
+}
