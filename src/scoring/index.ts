@@ -1,0 +1,16 @@
+export * from './alignment/find-alignment';
+export { type AngleName, type Angles, PART_ANGLE_NAMES } from './angles';
+export * from './compare-tracks';
+export { getDancerBounds } from './dancer-bounds';
+export { type Directions, SEGMENT_NAMES, type SegmentName } from './directions';
+export * from './math';
+export * from './pose-track';
+export * from './prepare-track';
+export * from './resample';
+export * from './score-band';
+export * from './score-series';
+export * from './sides';
+export { runTask, type Task } from './task';
+export * from './track-codec';
+export * from './types';
+export * from './visibility';

@@ -1,0 +1,2 @@
+export * from './generators';
+export * from './transforms';
