@@ -27,6 +27,8 @@ export type ShapeCorrectionType =
     | 'moveFootIn'
     | 'leanLeft'
     | 'leanRight'
+    | 'leanForward'
+    | 'leanBack'
     | 'raiseLeftShoulder'
     | 'raiseRightShoulder';
 
@@ -42,7 +44,7 @@ export interface Correction {
     correctionType: CorrectionType;
     /** Whether the same shape correction applies to both arms or to both legs. */
     isBilateral: boolean;
-    /** Mean score of `part` over the second around `tMs`, an integer from 0 to 100. */
+    /** Mean score of `part` around `tMs`, an integer from 0 to 100. */
     score: number;
     /** How far the user is behind the reference: positive for `late`, negative for `early`. */
     shiftMs: number | null;

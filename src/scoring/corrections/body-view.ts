@@ -1,0 +1,72 @@
+import { SEGMENT_NAMES, type SegmentName } from '../directions';
+import { computeMedian, DEGREES_PER_RADIAN } from '../math';
+import { getFrameJoints, type JointName } from '../pose-track';
+import type { PreparedTrack } from '../prepare-track';
+import { isJointVisible } from '../visibility';
+
+/** Below this fraction of its usual length, a segment points too nearly at the camera to measure. */
+const MIN_LENGTH_RATIO = 0.35;
+
+/** The ends of each segment and its usual length in torso lengths. */
+const SEGMENTS: Record<SegmentName, { start: JointName; end: JointName; usualLength: number }> = {
+    leftUpperArm: { start: 'leftShoulder', end: 'leftElbow', usualLength: 0.52 },
+    rightUpperArm: { start: 'rightShoulder', end: 'rightElbow', usualLength: 0.52 },
+    leftForearm: { start: 'leftElbow', end: 'leftWrist', usualLength: 0.45 },
+    rightForearm: { start: 'rightElbow', end: 'rightWrist', usualLength: 0.45 },
+    leftThigh: { start: 'leftHip', end: 'leftKnee', usualLength: 0.75 },
+    rightThigh: { start: 'rightHip', end: 'rightKnee', usualLength: 0.75 },
+    leftShin: { start: 'leftKnee', end: 'leftAnkle', usualLength: 0.75 },
+    rightShin: { start: 'rightKnee', end: 'rightAnkle', usualLength: 0.75 },
+    spine: { start: 'leftShoulder', end: 'leftHip', usualLength: 1 },
+    shoulderLine: { start: 'rightShoulder', end: 'leftShoulder', usualLength: 0.65 },
+};
+
+/**
+ * How the camera sees the dancer in one frame. A sign is 1 for screen right and -1 for screen left,
+ * with the picture turned so that the spine is upright.
+ */
+export interface BodyView {
+    foreshortenedSegments: SegmentName[];
+    /** Where the dancer's left side is; 0 when they are side-on. */
+    leftSign: number;
+    /** Where the dancer faces when side-on; otherwise 0. */
+    forwardSign: number;
+}
+
+export function getBodyView({ track, directions }: PreparedTrack, frameIndex: number): BodyView {
+    const joints = getFrameJoints(track, frameIndex);
+    const spineRad = (directions.spine[frameIndex] || 0) / DEGREES_PER_RADIAN;
+
+    function getPoint(jointName: JointName): { x: number; y: number } {
+        const joint = joints[jointName];
+
+        return joint && isJointVisible(joint.x, joint.y, joint.c)
+            ? { x: joint.x * track.width, y: joint.y * track.height }
+            : { x: NaN, y: NaN };
+    }
+
+    function getUprightX(jointName: JointName): number {
+        const { x, y } = getPoint(jointName);
+
+        return x * Math.cos(spineRad) - y * Math.sin(spineRad);
+    }
+
+    // Each segment gives an estimate of the torso length, so hips out of view do not matter.
+    const scales = SEGMENT_NAMES.map((name) => {
+        const start = getPoint(SEGMENTS[name].start);
+        const end = getPoint(SEGMENTS[name].end);
+
+        return Math.hypot(end.x - start.x, end.y - start.y) / SEGMENTS[name].usualLength;
+    });
+    const minScale = MIN_LENGTH_RATIO * computeMedian(new Float32Array(scales));
+    const foreshortenedSegments = SEGMENT_NAMES.filter((_, index) => scales[index] < minScale);
+    const isSideOn = foreshortenedSegments.includes('shoulderLine');
+    const leftX = getUprightX('leftShoulder');
+    const rightX = getUprightX('rightShoulder');
+
+    return {
+        foreshortenedSegments,
+        leftSign: isSideOn ? 0 : Math.sign(leftX - rightX) || 0,
+        forwardSign: isSideOn ? Math.sign(getUprightX('nose') - (leftX + rightX) / 2) || 0 : 0,
+    };
+}

@@ -1,0 +1,108 @@
+import { wrapAngle } from '../math';
+import type { PartName } from '../types';
+import type { ShapeCorrectionType } from './types';
+
+/** Within this of the origin of a measure, as a straight elbow is, either way counts as away. */
+const ORIGIN_TOLERANCE_DEG = 10;
+
+/** The user's error at one joint in one frame. Angles are in degrees, anticlockwise on screen. */
+export interface JointError {
+    frameIndex: number;
+    /** The user's joint angle, and the rotation that takes it to the reference's. */
+    angleDeg: number;
+    jointRotationDeg: number;
+    /** The direction of the user's segment below the joint. */
+    directionDeg: number;
+    /** As much of `jointRotationDeg` as also brings `directionDeg` closer to the reference's. */
+    segmentRotationDeg: number;
+    /** As in BodyView; `outwardSign` is where the limb's own side of the body is. */
+    leftSign: number;
+    forwardSign: number;
+    outwardSign: number;
+}
+
+/** Two opposite corrections along one measure of a joint. */
+export interface ShapeRule {
+    /** 0 for the part's proximal angle and 1 for its distal angle. */
+    angleIndex: 0 | 1;
+    /** Returns the degrees by which the measure must increase to match the reference. */
+    measureChange: (error: JointError) => number;
+    increaseType: ShapeCorrectionType;
+    decreaseType: ShapeCorrectionType;
+    /** Favours the more familiar instruction when several describe the same rotation. */
+    weight: number;
+}
+
+/**
+ * Returns how much further from 0 the rotation takes `startDeg`. Returns 0 when the rotation begins
+ * in the other direction, since following the advice would then widen the gap.
+ */
+function measureMagnitudeChange(startDeg: number, rotationDeg: number): number {
+    const changeDeg = Math.abs(wrapAngle(startDeg + rotationDeg)) - Math.abs(startDeg);
+    const isDirect = startDeg * rotationDeg * changeDeg > 0;
+
+    return isDirect || Math.abs(startDeg) < ORIGIN_TOLERANCE_DEG ? changeDeg : 0;
+}
+
+function measureFlexion({ angleDeg, jointRotationDeg }: JointError): number {
+    return measureMagnitudeChange(angleDeg, jointRotationDeg);
+}
+
+function measureElevation({ directionDeg, segmentRotationDeg }: JointError): number {
+    return measureMagnitudeChange(directionDeg, segmentRotationDeg);
+}
+
+function measureAbduction({ directionDeg, segmentRotationDeg, outwardSign }: JointError): number {
+    return outwardSign * measureMagnitudeChange(wrapAngle(directionDeg + 90), segmentRotationDeg);
+}
+
+function measureLeftTilt({ jointRotationDeg, leftSign }: JointError): number {
+    return -leftSign * jointRotationDeg;
+}
+
+function measureForwardTilt({ jointRotationDeg, forwardSign }: JointError): number {
+    return -forwardSign * jointRotationDeg;
+}
+
+function createRule(
+    angleIndex: ShapeRule['angleIndex'],
+    measureChange: ShapeRule['measureChange'],
+    increaseType: ShapeCorrectionType,
+    decreaseType: ShapeCorrectionType,
+    { weight } = { weight: 1 },
+): ShapeRule {
+    return { angleIndex, measureChange, increaseType, decreaseType, weight };
+}
+
+const PROXIMAL = 0;
+const DISTAL = 1;
+
+const ARM_RULES = [
+    createRule(PROXIMAL, measureElevation, 'raiseArm', 'lowerArm'),
+    createRule(PROXIMAL, measureAbduction, 'moveArmOut', 'moveArmIn', { weight: 0.8 }),
+    createRule(DISTAL, measureFlexion, 'bendElbow', 'straightenElbow', { weight: 0.9 }),
+    createRule(DISTAL, measureElevation, 'raiseForearm', 'lowerForearm', { weight: 0.6 }),
+    createRule(DISTAL, measureAbduction, 'moveForearmOut', 'moveForearmIn', { weight: 0.55 }),
+];
+
+const LEG_RULES = [
+    createRule(PROXIMAL, measureAbduction, 'moveLegOut', 'moveLegIn'),
+    createRule(PROXIMAL, measureElevation, 'raiseLeg', 'lowerLeg', { weight: 0.8 }),
+    createRule(DISTAL, measureFlexion, 'bendKnee', 'straightenKnee', { weight: 0.9 }),
+    createRule(DISTAL, measureAbduction, 'moveFootOut', 'moveFootIn', { weight: 0.6 }),
+    createRule(DISTAL, measureElevation, 'raiseFoot', 'lowerFoot', { weight: 0.55 }),
+];
+
+const TORSO_RULES = [
+    createRule(PROXIMAL, measureLeftTilt, 'leanLeft', 'leanRight'),
+    createRule(PROXIMAL, measureForwardTilt, 'leanForward', 'leanBack'),
+    createRule(DISTAL, measureLeftTilt, 'raiseRightShoulder', 'raiseLeftShoulder', { weight: 0.5 }),
+];
+
+export const SHAPE_RULES: Record<PartName, ShapeRule[]> = {
+    leftArm: ARM_RULES,
+    rightArm: ARM_RULES,
+    torso: TORSO_RULES,
+    leftLeg: LEG_RULES,
+    rightLeg: LEG_RULES,
+};

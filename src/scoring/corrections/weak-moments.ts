@@ -1,0 +1,102 @@
+import { SAMPLE_FPS } from '../pose-track';
+import { type Comparison, PART_NAMES, type PartName } from '../types';
+
+/** Frames on each side of a window's centre. A window of 0.7 s holds about one dance move. */
+export const WINDOW_RADIUS = 3;
+
+/** A majority of a window's frames; fewer are not evidence. */
+export const MIN_FRAME_COUNT = WINDOW_RADIUS + 1;
+
+const MAX_WEAK_SCORE = 84;
+
+/** A local minimum of one part's moving average. */
+export interface WeakMoment {
+    part: PartName;
+    /** The reference frame at the centre of the window. */
+    frameIndex: number;
+    score: number;
+}
+
+/** Returns the rounded mean of the window around each frame; Infinity where too few are scored. */
+function computeWindowScores(scores: Float32Array): Float32Array {
+    const frameCount = scores.length;
+    const windowScores = new Float32Array(frameCount).fill(Infinity);
+    let sum = 0;
+    let scoredCount = 0;
+
+    for (let index = -WINDOW_RADIUS; index < frameCount; index++) {
+        const addedScore = scores[index + WINDOW_RADIUS];
+        const removedScore = scores[index - WINDOW_RADIUS - 1];
+
+        if (addedScore >= 0) {
+            sum += addedScore;
+            scoredCount++;
+        }
+        if (removedScore >= 0) {
+            sum -= removedScore;
+            scoredCount--;
+        }
+        if (scoredCount >= MIN_FRAME_COUNT) {
+            windowScores[index] = Math.round(sum / scoredCount);
+        }
+    }
+
+    return windowScores;
+}
+
+function findPartWeakMoments(part: PartName, scores: Float32Array): WeakMoment[] {
+    const windowScores = computeWindowScores(scores);
+    const frameCount = scores.length;
+    const moments: WeakMoment[] = [];
+    let startIndex = 0;
+
+    // Each run of equal scores, split at 1 s, is tested once and represented by its middle.
+    for (let endIndex = 1; endIndex <= frameCount; endIndex++) {
+        const score = windowScores[startIndex];
+
+        if (windowScores[endIndex] === score && endIndex - startIndex < SAMPLE_FPS) {
+            continue;
+        }
+
+        const hasLowerNeighbour =
+            windowScores[startIndex - 1] < score || windowScores[endIndex] < score;
+
+        if (score <= MAX_WEAK_SCORE && !hasLowerNeighbour) {
+            moments.push({ part, frameIndex: Math.floor((startIndex + endIndex) / 2), score });
+        }
+        startIndex = endIndex;
+    }
+
+    return moments;
+}
+
+/** Returns the weak moments of every part, worst first. They may overlap in time. */
+export function findWeakMoments({ series }: Comparison): WeakMoment[] {
+    return PART_NAMES.flatMap((part) => findPartWeakMoments(part, series[part])).sort(
+        (first, second) => first.score - second.score,
+    );
+}
+
+/** True when the videos are aligned, something was scored and no part has a weak moment. */
+export function isCleanComparison(comparison: Comparison): boolean {
+    return (
+        comparison.isAligned &&
+        comparison.worstTMs !== null &&
+        findWeakMoments(comparison).length === 0
+    );
+}
+
+/** Returns the frames within `radius` of `centreIndex` that have a score, nearest first. */
+export function getScoredFrameIndices(
+    scores: Float32Array,
+    centreIndex: number,
+    radius: number,
+): number[] {
+    const frameIndices = [centreIndex];
+
+    for (let distance = 1; distance <= radius; distance++) {
+        frameIndices.push(centreIndex - distance, centreIndex + distance);
+    }
+
+    return frameIndices.filter((frameIndex) => scores[frameIndex] >= 0);
+}
