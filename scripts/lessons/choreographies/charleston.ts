@@ -1,0 +1,35 @@
+import { poseBothArms } from '../moves/arm-move';
+import { JAZZ_HAND } from '../moves/arm-poses';
+import {
+    BEES_KNEES,
+    CHARLESTON_ARMS,
+    CHARLESTON_BASIC,
+    CHARLESTON_KICK,
+    HEEL_FLICKS,
+    HEEL_REACHES,
+    WIPER_HANDS,
+} from '../moves/charleston';
+import { SWAY_COUNT_IN } from '../moves/count-ins';
+import { NARROW, NARROW_FINISH } from '../moves/stances';
+import { defineChoreography } from '../rig/choreography';
+
+export const CHARLESTON_LESSON = defineChoreography({
+    id: 'charleston',
+    title: 'Charleston',
+    level: 'intermediate',
+    genre: 'Swing',
+    tempoBpm: 120,
+    musicStyle: 'swing',
+    bounceDepth: 0.024,
+    posterBeat: 21.05,
+    countIn: SWAY_COUNT_IN,
+    phrases: [
+        [CHARLESTON_BASIC, CHARLESTON_ARMS],
+        [CHARLESTON_BASIC, WIPER_HANDS],
+        [HEEL_FLICKS, HEEL_REACHES],
+        [CHARLESTON_KICK, CHARLESTON_ARMS],
+        [BEES_KNEES],
+        [HEEL_FLICKS, WIPER_HANDS],
+    ],
+    finalPose: { ...NARROW_FINISH, rightFoot: { x: -NARROW }, ...poseBothArms(JAZZ_HAND) },
+});

@@ -1,0 +1,132 @@
+import { createArmPose } from '../rig/arm-pose';
+import type { FootPose } from '../rig/body-pose';
+import { alternateSides, type FootPlacement, type Move, setTransitionBeats } from '../rig/move';
+import { createArmMove, poseBothArms } from './arm-move';
+import { HIGH_V, JAZZ_HAND, LOW_OPEN } from './arm-poses';
+import { DIP, NARROW } from './stances';
+
+const FLAPPER_LOW = createArmPose([34, -14], [40, 0], { hand: [95, 5], palmDeg: 90 });
+const FLAPPER_HIGH = createArmPose([30, 26], [-160, 30], { palmDeg: 70 });
+const WIPER_OUT = createArmPose([52, 12], [128, 16], { palmDeg: 45 });
+const WIPER_IN = createArmPose([34, 28], [-148, 26], { palmDeg: 110 });
+const ON_OWN_KNEE = createArmPose([20, 44], [20, 52], { palmDeg: 80 });
+const OVER_CLOSED_KNEES = createArmPose([-2, 44], [-14, 54], { hand: [-4, 50], palmDeg: 80 });
+
+/** The standing heel swivels out between counts and in on each count. */
+const HEEL_IN: Partial<FootPose> = { heelDeg: 12, turnoutDeg: 32 };
+const HEEL_OUT: Partial<FootPose> = { heelDeg: 16, turnoutDeg: -8, kneeDeg: 10 };
+const PASSING: Partial<FootPose> = { lift: 0.09, heelDeg: 36, turnoutDeg: -10, kneeDeg: 6 };
+
+/** Step, forwards, step, touch back. `forwardFoot` is where the right foot goes on count 2. */
+function createCharleston(forwardFoot: FootPlacement): Move {
+    return setTransitionBeats(0.75, {
+        beatCount: 4,
+        keyframes: [
+            { beat: -0.45, leftFoot: { ...PASSING, x: 0.24, z: -0.1 } },
+            { beat: 0, leftFoot: { ...HEEL_IN, x: NARROW }, torso: { ...DIP, x: 0.01, y: -0.04 } },
+            {
+                beat: 0.5,
+                leftFoot: { ...HEEL_OUT, x: NARROW },
+                rightFoot: { ...PASSING, x: -0.24 },
+            },
+            {
+                beat: 1,
+                leftFoot: { ...HEEL_IN, x: NARROW },
+                rightFoot: forwardFoot,
+                torso: {
+                    x: 0.06,
+                    y: -0.02,
+                    z: 0.04,
+                    leanDeg: -4,
+                    hipYawDeg: 8,
+                    chestYawDeg: -14,
+                    chestRollDeg: -5,
+                },
+            },
+            {
+                beat: 1.55,
+                leftFoot: { ...HEEL_OUT, x: NARROW },
+                rightFoot: { ...PASSING, x: -0.24, z: 0.1 },
+            },
+            {
+                beat: 2,
+                leftFoot: { ...HEEL_IN, x: NARROW },
+                rightFoot: { ...HEEL_IN, x: -NARROW },
+                torso: { ...DIP, x: -0.01, y: -0.04 },
+            },
+            {
+                beat: 2.55,
+                leftFoot: { ...PASSING, x: 0.24, z: -0.18 },
+                rightFoot: { ...HEEL_OUT, x: -NARROW },
+            },
+            {
+                beat: 3,
+                leftFoot: { x: 0.12, z: -0.46, heelDeg: 50 },
+                rightFoot: { ...HEEL_IN, x: -NARROW },
+                torso: {
+                    x: -0.06,
+                    y: -0.07,
+                    z: -0.08,
+                    leanDeg: 18,
+                    chestYawDeg: 14,
+                    chestRollDeg: 5,
+                },
+            },
+        ],
+    });
+}
+
+export const CHARLESTON_BASIC = createCharleston({ x: -0.06, z: 0.4, heelDeg: 30, turnoutDeg: 30 });
+
+export const CHARLESTON_KICK = createCharleston({
+    x: -0.36,
+    z: 0.66,
+    lift: 0.36,
+    heelDeg: 5,
+    turnoutDeg: 25,
+});
+
+/** The knees stay close while one heel flicks out to the side. */
+export const HEEL_FLICKS = alternateSides({
+    beatCount: 2,
+    keyframes: [
+        { beat: 0, leftFoot: { ...HEEL_IN, x: NARROW }, torso: DIP },
+        {
+            beat: 1,
+            leftFoot: { ...HEEL_OUT, x: NARROW },
+            rightFoot: { x: -0.44, z: -0.26, lift: 0.26, heelDeg: 60, turnoutDeg: -35 },
+            torso: { x: 0.1, y: -0.02, hipRollDeg: -4, chestRollDeg: 10, headYawDeg: -16 },
+        },
+    ],
+});
+
+/** The knees open and close in a crouch, with the hands following them. */
+export const BEES_KNEES: Move = {
+    beatCount: 2,
+    keyframes: [
+        {
+            beat: 0,
+            leftFoot: { x: NARROW, heelDeg: 16, turnoutDeg: 24, kneeDeg: 24 },
+            rightFoot: { x: -NARROW, heelDeg: 16, turnoutDeg: 24, kneeDeg: 24 },
+            torso: { y: -0.17, z: -0.1, leanDeg: 30 },
+            ...poseBothArms(ON_OWN_KNEE),
+        },
+        {
+            beat: 1,
+            leftFoot: { x: NARROW, heelDeg: 10, turnoutDeg: -4 },
+            rightFoot: { x: -NARROW, heelDeg: 10, turnoutDeg: -4 },
+            torso: { y: -0.12, z: -0.1, leanDeg: 28 },
+            ...poseBothArms(OVER_CLOSED_KNEES),
+        },
+    ],
+};
+
+/** Each arm swings against the opposite leg. */
+export const CHARLESTON_ARMS = alternateSides(
+    createArmMove([LOW_OPEN, [FLAPPER_HIGH, FLAPPER_LOW]]),
+);
+
+export const WIPER_HANDS = alternateSides(createArmMove([[WIPER_OUT, WIPER_IN]]));
+
+/** One hand reaches for the flicked heel while the other flies up. */
+export const HEEL_REACHES = alternateSides(createArmMove([JAZZ_HAND, [HIGH_V, FLAPPER_LOW]]));

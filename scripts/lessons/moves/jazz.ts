@@ -1,0 +1,95 @@
+import { createArmPose } from '../rig/arm-pose';
+import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
+import { createArmMove } from './arm-move';
+import { AT_SHOULDER, BROKEN_T, HIGH_V, JAZZ_HAND, LOW_OPEN, LOW_V, OVERHEAD } from './arm-poses';
+import {
+    DIP,
+    NARROW,
+    ON_BALL,
+    ON_LEFT,
+    ON_RIGHT,
+    OVER_LEFT,
+    OVER_RIGHT,
+    TOE_POINT,
+} from './stances';
+
+const LONG_SIDE = createArmPose([80, 12], [86, 22], { palmDeg: 80 });
+
+/** Cross, back, side, forwards. */
+export const JAZZ_SQUARE: Move = {
+    beatCount: 4,
+    keyframes: [
+        {
+            beat: -0.35,
+            transitionBeats: 0.65,
+            leftFoot: { x: 0.1, z: 0.25, lift: 0.07, heelDeg: 30 },
+        },
+        {
+            beat: 0,
+            leftFoot: { x: -0.14, z: 0.3 },
+            torso: {
+                ...DIP,
+                x: -0.12,
+                y: -0.05,
+                z: 0.15,
+                hipYawDeg: -28,
+                chestYawDeg: -12,
+                chestRollDeg: -5,
+            },
+        },
+        {
+            beat: 1,
+            rightFoot: { x: -0.33, z: -0.16, heelDeg: 10 },
+            torso: { ...ON_RIGHT, x: -0.21, z: -0.02 },
+        },
+        {
+            beat: 2,
+            leftFoot: { x: 0.3, z: -0.14 },
+            torso: { ...ON_LEFT, x: 0.08, y: -0.06, z: -0.11 },
+        },
+        { beat: 3, rightFoot: { x: -NARROW }, torso: { ...OVER_RIGHT, z: -0.03 } },
+    ],
+};
+
+export const JAZZ_SQUARE_ARMS = createArmMove([BROKEN_T, LOW_V, HIGH_V, JAZZ_HAND]);
+
+/** Steps under the body, then points the other foot far to the side. */
+export const STEP_AND_POINT = alternateSides({
+    beatCount: 2,
+    keyframes: [
+        { beat: 0, leftFoot: { x: NARROW, turnoutDeg: 26 }, torso: { x: 0.01 } },
+        {
+            beat: 1,
+            rightFoot: { ...TOE_POINT, x: -0.62 },
+            torso: { x: 0.05, y: -0.09, hipRollDeg: -4, chestRollDeg: -6, headYawDeg: -18 },
+        },
+    ],
+});
+
+/** The arms continue the line of the pointed leg. */
+export const DIAGONAL_LINES = alternateSides(createArmMove([BROKEN_T, [HIGH_V, LOW_V]]));
+
+export const KICK_BALL_CHANGE = setTransitionBeats(0.75, {
+    beatCount: 4,
+    keyframes: [
+        {
+            beat: 0,
+            leftFoot: { x: 0.56, z: 0.5, lift: 0.34, heelDeg: 25, turnoutDeg: 40 },
+            torso: { x: -0.08, y: -0.02, hipRollDeg: 6, leanDeg: -3 },
+        },
+        { beat: 0.6, leftFoot: { ...ON_BALL, x: 0.16, z: -0.16 }, torso: { y: 0.01, z: -0.04 } },
+        { beat: 0.75, transitionBeats: 0.35, rightFoot: { x: -NARROW, lift: 0.03, heelDeg: 24 } },
+        { beat: 1.05, rightFoot: { x: -NARROW }, torso: { ...DIP, x: -0.05 } },
+        { beat: 2, leftFoot: { x: NARROW }, torso: { ...OVER_LEFT, x: 0.02 } },
+        {
+            beat: 3,
+            rightFoot: { ...ON_BALL, x: -NARROW },
+            torso: { ...ON_LEFT, x: 0.08, y: -0.05 },
+        },
+    ],
+});
+
+export const KICK_ARMS = createArmMove([LONG_SIDE, LOW_OPEN, AT_SHOULDER, JAZZ_HAND]);
+
+/** Both hands burst overhead and fan down to the sides. */
+export const SUNBURST = createArmMove([AT_SHOULDER, OVERHEAD, HIGH_V, JAZZ_HAND]);

@@ -1,0 +1,173 @@
+import { createArmPose, createContactPose } from '../rig/arm-pose';
+import { alternateSides, concatMoves, setTransitionBeats } from '../rig/move';
+import { createArmMove, poseBothArms } from './arm-move';
+import {
+    AT_SHOULDER,
+    BROKEN_T,
+    CROWN,
+    GOALPOST,
+    HIGH_V,
+    JAZZ_HAND,
+    LOW_OPEN,
+    LOW_V,
+    ON_HIP,
+    SCARECROW,
+    SIDE,
+    SWING_IN,
+} from './arm-poses';
+import { DIP, ON_BALL, ON_LEFT, ON_RIGHT, TOE_TOUCH, WIDE } from './stances';
+
+export const HEART = createContactPose({
+    wrist: [0.15, 1.86, 0.04],
+    elbowDirection: [1, 0, 0],
+    hand: [-62, 4],
+    palmDeg: 90,
+});
+const FLOWER = createContactPose({
+    wrist: [0.045, 1.46, 0.15],
+    elbowDirection: [0.5, -1, 0.2],
+    hand: [138, 0],
+    palmDeg: -20,
+});
+const CROSS_INNER = createContactPose({
+    wrist: [-0.03, 1.35, 0.18],
+    elbowDirection: [0.7, -1, 0.4],
+    hand: [-135, 0],
+});
+const CROSS_OUTER = createContactPose({
+    wrist: [-0.03, 1.35, 0.27],
+    elbowDirection: [0.7, -1, 0.5],
+    hand: [-135, 4],
+});
+const SALUTE = createArmPose([92, 26], [-140, 14], { hand: [-120, 4], palmDeg: 120 });
+
+const HIT_BEATS = 0.75;
+
+/** Cross, open, then a diagonal to each side. */
+export const CROSS_AND_SLASH = setTransitionBeats(HIT_BEATS, {
+    beatCount: 4,
+    keyframes: [
+        {
+            beat: 0,
+            leftFoot: { x: WIDE },
+            torso: { ...DIP, x: 0.1, headPitchDeg: 12 },
+            leftArm: CROSS_INNER,
+            rightArm: CROSS_OUTER,
+        },
+        {
+            beat: 1,
+            rightFoot: { x: -WIDE },
+            torso: { y: -0.16, leanDeg: 6 },
+            ...poseBothArms(LOW_V),
+        },
+        {
+            beat: 2,
+            torso: { ...ON_LEFT, x: 0.1, headYawDeg: 22 },
+            leftArm: HIGH_V,
+            rightArm: BROKEN_T,
+        },
+        {
+            beat: 3,
+            torso: { ...ON_RIGHT, x: -0.1, y: -0.1, headYawDeg: -22 },
+            leftArm: BROKEN_T,
+            rightArm: LOW_V,
+        },
+    ],
+});
+
+/** Draws a bow in a lunge, then salutes over two hip pops. */
+export const ARROW_AND_HIP_POPS = setTransitionBeats(HIT_BEATS, {
+    beatCount: 4,
+    keyframes: [
+        {
+            beat: 0,
+            leftFoot: { x: WIDE },
+            rightFoot: { x: -WIDE },
+            torso: { ...DIP, x: 0.03, chestYawDeg: 20, headYawDeg: 20 },
+            leftArm: SIDE,
+            rightArm: SWING_IN,
+        },
+        {
+            beat: 1,
+            torso: { x: -0.14, y: -0.13, chestRollDeg: 12, headYawDeg: 30 },
+            rightArm: BROKEN_T,
+        },
+        {
+            beat: 2,
+            leftFoot: { ...ON_BALL, x: WIDE },
+            torso: { ...ON_RIGHT, x: -0.15 },
+            leftArm: SALUTE,
+            rightArm: ON_HIP,
+        },
+        { beat: 2.5, torso: { x: -0.06, y: -0.06 } },
+        { beat: 3, torso: { ...ON_RIGHT, x: -0.15, headRollDeg: 8 }, leftArm: HIGH_V },
+    ],
+});
+
+/** Each knee twists in under a swinging forearm, then a body roll rises through the chest. */
+export const KNEE_TWISTS_AND_ROLL = setTransitionBeats(HIT_BEATS, {
+    beatCount: 4,
+    keyframes: [
+        {
+            beat: 0,
+            leftFoot: { x: WIDE, heelDeg: 42, turnoutDeg: -24 },
+            rightFoot: { x: -WIDE },
+            torso: { x: -0.07, y: -0.11, hipYawDeg: -18, chestRollDeg: -8 },
+            leftArm: SCARECROW,
+            rightArm: GOALPOST,
+        },
+        {
+            beat: 1,
+            leftFoot: { x: WIDE },
+            rightFoot: { x: -WIDE, heelDeg: 42, turnoutDeg: -24 },
+            torso: { x: 0.07, y: -0.11, hipYawDeg: 18, chestRollDeg: 8 },
+            leftArm: GOALPOST,
+            rightArm: SCARECROW,
+        },
+        {
+            beat: 2,
+            rightFoot: { x: -WIDE },
+            torso: { z: -0.04, leanDeg: 12, chestPitchDeg: -24 },
+            ...poseBothArms(CROWN),
+        },
+        {
+            beat: 2.5,
+            torso: { y: -0.08, z: 0.06, leanDeg: -14, chestPitchDeg: 8 },
+            ...poseBothArms(GOALPOST),
+        },
+        {
+            beat: 3,
+            torso: { y: -0.2, z: -0.08, leanDeg: 12, chestPitchDeg: 10 },
+            ...poseBothArms(LOW_OPEN),
+        },
+    ],
+});
+
+/** Cups the face, then makes a heart overhead, tilting each to both sides. */
+export const FLOWER_AND_HEART = createArmMove([FLOWER, HEART], {
+    beatsPerPose: 4,
+    transitionBeats: 1,
+});
+
+export const SHOULDER_TILTS = alternateSides({
+    beatCount: 2,
+    keyframes: [
+        { beat: 0, leftFoot: { x: WIDE }, torso: { ...DIP, y: -0.1 } },
+        {
+            beat: 1,
+            rightFoot: { ...TOE_TOUCH, x: -WIDE },
+            torso: { x: 0.13, chestRollDeg: -16, headRollDeg: -8 },
+        },
+    ],
+});
+
+/** Two quick punches and a held line, on counts 1-and-2, then a wrap and a reach. */
+export const SYNCOPATED_PUNCHES = alternateSides(
+    concatMoves(
+        createArmMove([[LOW_V, AT_SHOULDER], JAZZ_HAND, [AT_SHOULDER, HIGH_V]], {
+            beatsPerPose: 0.5,
+            beatCount: 2,
+        }),
+        createArmMove([BROKEN_T, [SIDE, SALUTE]], { transitionBeats: HIT_BEATS }),
+    ),
+);

@@ -1,0 +1,164 @@
+import { createArmPose } from '../rig/arm-pose';
+import {
+    alternateSides,
+    concatMoves,
+    type FootPlacement,
+    type Keyframe,
+    mirrorMove,
+    type Move,
+    type Posture,
+} from '../rig/move';
+import { createArmMove } from './arm-move';
+import { BESIDE_HEAD, HIGH_V, LOW_OPEN, ON_HIP, OPEN, SIDE } from './arm-poses';
+import { NARROW, ON_BALL, ON_LEFT, ON_RIGHT, OVER_LEFT, OVER_RIGHT } from './stances';
+
+const FRAME = createArmPose([42, 8], [-95, 52], { palmDeg: 70 });
+const FRAME_FORWARDS = createArmPose([28, 26], [-118, 38], { palmDeg: 60 });
+const FRAME_BACK = createArmPose([52, -16], [-30, 52], { palmDeg: 70 });
+const EXTENDED = createArmPose([66, 8], [86, 26], { hand: [70, 20], palmDeg: 90 });
+const HAIR_COMB = createArmPose([152, 14], [-118, 6], { palmDeg: 10 });
+
+const QUICK_STEP_BEATS = 0.7;
+
+/** Break, replace, close, hold: the quick-quick-slow bar of salsa, led by the left foot. */
+function createSalsaBar(breakFoot: FootPlacement, breakPosture: Posture): Move {
+    return {
+        beatCount: 4,
+        keyframes: [
+            { beat: 0, leftFoot: breakFoot, torso: breakPosture },
+            { beat: 0.3, rightFoot: { ...ON_BALL, x: -NARROW } },
+            { beat: 1, rightFoot: { x: -NARROW } },
+            { beat: 1.15, torso: { ...ON_RIGHT, x: -0.06 } },
+            { beat: 2, leftFoot: { x: NARROW } },
+            {
+                beat: 2.7,
+                transitionBeats: 1.2,
+                rightFoot: { ...ON_BALL, x: -NARROW },
+                torso: { ...ON_LEFT, x: 0.08 },
+            },
+        ],
+    };
+}
+
+export const SALSA_BASIC = concatMoves(
+    createSalsaBar(
+        { x: 0.1, z: 0.36, turnoutDeg: 22 },
+        { ...ON_LEFT, x: 0.05, z: 0.2, hipYawDeg: -6, chestYawDeg: 10 },
+    ),
+    mirrorMove(
+        createSalsaBar(
+            { x: 0.12, z: -0.36, heelDeg: 16 },
+            { ...ON_LEFT, x: 0.05, z: -0.18, hipYawDeg: 16 },
+        ),
+    ),
+);
+
+export const SALSA_SIDE_BASIC = alternateSides(
+    createSalsaBar({ x: 0.42, turnoutDeg: 22 }, { ...ON_LEFT, x: 0.17, y: -0.04, chestRollDeg: 2 }),
+);
+
+/** The break goes behind the standing foot and opens the body to that side. */
+export const CUMBIA = alternateSides(
+    createSalsaBar(
+        { x: 0.02, z: -0.38, heelDeg: 22, turnoutDeg: 60 },
+        { ...OVER_LEFT, x: -0.05, y: -0.03, z: -0.14, hipYawDeg: 42, chestYawDeg: 26 },
+    ),
+);
+
+export const SALSA_ARMS = alternateSides(
+    createArmMove([
+        [FRAME_BACK, FRAME_FORWARDS],
+        [FRAME_FORWARDS, FRAME_BACK],
+        FRAME,
+        [FRAME_BACK, FRAME_FORWARDS],
+    ]),
+);
+
+export const OPENING_ARMS = alternateSides(
+    createArmMove([[EXTENDED, FRAME_FORWARDS], FRAME], { beatsPerPose: 2 }),
+);
+
+export const HAIR_COMBS = alternateSides(
+    createArmMove([[HIGH_V, ON_HIP], [HAIR_COMB, ON_HIP], [BESIDE_HEAD, ON_HIP], FRAME]),
+);
+
+/** Side, rock, replace, cha-cha: the chassé ends on count 1 of the next bar. */
+function createChaChaBar(rockKeyframes: Keyframe[]): Move {
+    return {
+        beatCount: 4,
+        keyframes: [
+            {
+                beat: 0,
+                transitionBeats: QUICK_STEP_BEATS,
+                leftFoot: { x: 0.32, turnoutDeg: 24 },
+                torso: { ...ON_LEFT, x: 0.17 },
+            },
+            ...rockKeyframes,
+            {
+                beat: 1.25,
+                transitionBeats: QUICK_STEP_BEATS,
+                leftFoot: { x: 0.32, heelDeg: 32, turnoutDeg: 30 },
+            },
+            { beat: 2, leftFoot: { x: 0.32, turnoutDeg: 24 }, torso: { ...ON_LEFT, x: 0.23 } },
+            { beat: 3, rightFoot: { x: -NARROW }, torso: { ...OVER_RIGHT, x: 0.03, y: -0.05 } },
+            {
+                beat: 3.5,
+                transitionBeats: QUICK_STEP_BEATS,
+                leftFoot: { x: NARROW },
+                torso: { ...OVER_LEFT, x: -0.02 },
+            },
+        ],
+    };
+}
+
+const BACK_ROCK_BAR = createChaChaBar([
+    {
+        beat: 1,
+        rightFoot: { x: 0.08, z: -0.32, heelDeg: 18, turnoutDeg: 30 },
+        torso: { ...ON_RIGHT, x: 0.16, z: -0.16, hipYawDeg: -16, chestYawDeg: 0 },
+    },
+]);
+
+const FORWARD_ROCK_BAR = createChaChaBar([
+    {
+        beat: 1,
+        rightFoot: { x: 0.08, z: 0.32 },
+        torso: { ...ON_RIGHT, x: 0.15, z: 0.17, hipYawDeg: 10 },
+    },
+]);
+
+export const CHA_CHA_BASIC = concatMoves(BACK_ROCK_BAR, mirrorMove(FORWARD_ROCK_BAR));
+
+/** The rock step crosses in front, with the body turned towards it. */
+export const NEW_YORKER = alternateSides(
+    createChaChaBar([
+        {
+            beat: 1,
+            rightFoot: { x: 0.3, z: 0.33, turnoutDeg: -35 },
+            torso: { x: 0.25, y: -0.02, z: 0.17, hipYawDeg: 46, chestYawDeg: 30, chestRollDeg: -4 },
+        },
+    ]),
+);
+
+/** The rock step goes behind, with the body opened away from the standing foot. */
+export const HAND_TO_HAND = alternateSides(
+    createChaChaBar([
+        {
+            beat: 1,
+            rightFoot: { x: 0.14, z: -0.36, heelDeg: 22, turnoutDeg: 55 },
+            torso: { ...OVER_RIGHT, x: 0.22, z: -0.14, hipYawDeg: -42, chestYawDeg: -28 },
+        },
+    ]),
+);
+
+export const CHA_CHA_ARMS = alternateSides(
+    createArmMove([FRAME, [FRAME_FORWARDS, FRAME_BACK], [FRAME_BACK, FRAME_FORWARDS], LOW_OPEN]),
+);
+
+export const NEW_YORKER_ARMS = alternateSides(
+    createArmMove([FRAME, [ON_HIP, HIGH_V], [ON_HIP, EXTENDED], FRAME]),
+);
+
+export const HAND_TO_HAND_ARMS = alternateSides(
+    createArmMove([FRAME, [FRAME_FORWARDS, SIDE], [FRAME, EXTENDED], OPEN]),
+);

@@ -1,0 +1,78 @@
+import { createArmPose } from '../rig/arm-pose';
+import { alternateSides, concatMoves } from '../rig/move';
+import { createArmMove } from './arm-move';
+import { BESIDE_HEAD, CROWN, HIGH_V, LOW_V, ON_HIP, OVERHEAD, SWING_OUT } from './arm-poses';
+
+const WHIP_IN = createArmPose([84, 20], [-108, 28], { palmDeg: 80 });
+const WHIP_UP = createArmPose([112, 14], [-170, 6], { palmDeg: 70 });
+const WHIP_OVER = createArmPose([150, 12], [-122, 2], { palmDeg: 50 });
+const WHIP_OUT = createArmPose([86, 14], [92, 22], { palmDeg: 85 });
+const WHIP_DOWN = createArmPose([84, 10], [-4, 22], { palmDeg: 90 });
+const UNDER_CHIN = createArmPose([40, 42], [-128, 18], { hand: [-96, 4], palmDeg: 90 });
+
+const HALF_BEATS = { beatsPerPose: 0.5 };
+
+/** The left forearm whips from the chest over the head and back, then the arm hits a line. */
+export const SINGLE_WAACKS = alternateSides(
+    createArmMove(
+        [WHIP_IN, WHIP_UP, WHIP_OVER, WHIP_UP, WHIP_IN, WHIP_UP, HIGH_V].map((pose) => [
+            pose,
+            ON_HIP,
+        ]),
+        { ...HALF_BEATS, beatCount: 4 },
+    ),
+);
+
+export const DOUBLE_WAACKS = concatMoves(
+    createArmMove([WHIP_IN, WHIP_UP, CROWN, WHIP_UP, WHIP_IN, WHIP_DOWN, WHIP_OUT], {
+        ...HALF_BEATS,
+        beatCount: 4,
+    }),
+    createArmMove([WHIP_IN, WHIP_UP, CROWN, WHIP_UP, WHIP_IN, WHIP_UP, HIGH_V], {
+        ...HALF_BEATS,
+        beatCount: 4,
+    }),
+);
+
+/** The forearms circle the elbows half a turn apart. */
+export const WINDMILLS = alternateSides(
+    createArmMove(
+        [
+            [WHIP_IN, WHIP_OUT],
+            [WHIP_UP, WHIP_DOWN],
+            [WHIP_OUT, WHIP_IN],
+            [WHIP_DOWN, WHIP_UP],
+            [WHIP_IN, WHIP_OUT],
+            [WHIP_UP, WHIP_DOWN],
+            [HIGH_V, LOW_V],
+        ],
+        { ...HALF_BEATS, beatCount: 4 },
+    ),
+);
+
+export const ALTERNATING_OVERHEADS = alternateSides(
+    createArmMove(
+        [
+            [WHIP_OVER, WHIP_IN],
+            WHIP_UP,
+            [WHIP_IN, WHIP_OVER],
+            WHIP_UP,
+            [WHIP_OVER, WHIP_IN],
+            [WHIP_UP, WHIP_DOWN],
+            [OVERHEAD, SWING_OUT],
+        ],
+        { ...HALF_BEATS, beatCount: 4 },
+    ),
+);
+
+export const FACE_FRAMES = alternateSides(
+    createArmMove(
+        [
+            [WHIP_OVER, UNDER_CHIN],
+            [BESIDE_HEAD, ON_HIP],
+            [WHIP_IN, WHIP_OUT],
+            [ON_HIP, HIGH_V],
+        ],
+        { transitionBeats: 0.75 },
+    ),
+);

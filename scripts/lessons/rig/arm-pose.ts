@@ -1,0 +1,125 @@
+import { MathUtils, Vector2, Vector3, type Vector3Tuple } from 'three';
+
+import { BIND_POSITIONS } from './bind-pose';
+import type { ArmPose } from './body-pose';
+import { solveMiddleJoint } from './kinematics';
+import { FOREARM_LENGTH, UPPER_ARM_LENGTH } from './skeleton';
+
+// An arm segment's direction is stored as a swing away from straight ahead, split into an outward
+// and an upward angle. These coordinates have no wrap-around, and interpolating them carries the
+// arm in front of the body, so any two poses can follow each other. Vectors describe the left arm.
+
+export const FORWARD = new Vector3(0, 0, 1);
+
+/** Abduction is in the frontal plane: 0 down, 90 outwards, 180 up, -90 across the body. */
+type SegmentAngles = [abductionDeg: number, forwardTiltDeg: number];
+
+interface HandOptions {
+    /** Defaults to the direction of the forearm. */
+    hand?: SegmentAngles;
+    palmDeg?: number;
+}
+
+interface ContactOptions extends HandOptions {
+    /** Bind-pose position of the left wrist. */
+    wrist: Vector3Tuple;
+    elbowDirection: Vector3Tuple;
+}
+
+function convertAnglesToDirection([abductionDeg, forwardTiltDeg]: SegmentAngles): Vector3 {
+    const abduction = MathUtils.degToRad(abductionDeg);
+    const tilt = MathUtils.degToRad(forwardTiltDeg);
+
+    return new Vector3(Math.sin(abduction), -Math.cos(abduction), 0)
+        .multiplyScalar(Math.cos(tilt))
+        .setZ(Math.sin(tilt));
+}
+
+function convertDirectionToSwing(direction: Vector3): Vector2 {
+    const swingDeg = MathUtils.radToDeg(direction.angleTo(FORWARD));
+
+    return new Vector2(direction.x, direction.y).setLength(swingDeg);
+}
+
+export function convertSwingToDirection(outDeg: number, upDeg: number): Vector3 {
+    const swing = MathUtils.degToRad(Math.hypot(outDeg, upDeg));
+
+    return new Vector3(outDeg, upDeg, 0).setLength(Math.sin(swing)).setZ(Math.cos(swing));
+}
+
+/** Angle of the upper arm from hanging (0) to overhead (180). */
+export function computeElevationDeg({ upperArmOutDeg, upperArmUpDeg }: ArmPose): number {
+    return MathUtils.radToDeg(Math.acos(-convertSwingToDirection(upperArmOutDeg, upperArmUpDeg).y));
+}
+
+function createPoseFromDirections(
+    upperArm: Vector3,
+    forearm: Vector3,
+    { hand, palmDeg = 0 }: HandOptions,
+): ArmPose {
+    const upperArmSwing = convertDirectionToSwing(upperArm);
+    const forearmSwing = convertDirectionToSwing(forearm);
+    const handSwing = convertDirectionToSwing(hand ? convertAnglesToDirection(hand) : forearm);
+
+    return {
+        upperArmOutDeg: upperArmSwing.x,
+        upperArmUpDeg: upperArmSwing.y,
+        forearmOutDeg: forearmSwing.x,
+        forearmUpDeg: forearmSwing.y,
+        handOutDeg: handSwing.x,
+        handUpDeg: handSwing.y,
+        palmDeg,
+        contactWeight: 0,
+        hipWeight: 0,
+    };
+}
+
+export function createArmPose(
+    upperArm: SegmentAngles,
+    forearm: SegmentAngles,
+    handOptions: HandOptions = {},
+): ArmPose {
+    return createPoseFromDirections(
+        convertAnglesToDirection(upperArm),
+        convertAnglesToDirection(forearm),
+        handOptions,
+    );
+}
+
+/** Creates a pose that puts the wrist at an exact position, as in a clap. */
+export function createContactPose({
+    wrist,
+    elbowDirection,
+    ...handOptions
+}: ContactOptions): ArmPose {
+    const shoulder = BIND_POSITIONS.leftUpperArm;
+    const target = new Vector3(...wrist);
+    const elbow = solveMiddleJoint({
+        root: shoulder,
+        target,
+        pole: new Vector3(...elbowDirection),
+        upperLength: UPPER_ARM_LENGTH,
+        lowerLength: FOREARM_LENGTH,
+    });
+    const upperArm = elbow.clone().sub(shoulder);
+    const forearm = target.clone().sub(elbow);
+
+    return { ...createPoseFromDirections(upperArm, forearm, handOptions), contactWeight: 1 };
+}
+
+export function createHandOnHipPose(wrist: Vector3): ArmPose {
+    const pose = createContactPose({
+        wrist: wrist.toArray(),
+        elbowDirection: [1, 0, -0.25],
+        hand: [-62, 38],
+        palmDeg: 30,
+    });
+
+    return { ...pose, hipWeight: 1 };
+}
+
+export const WRIST_ON_HIP_POSITION = new Vector3(0.215, 1.1, 0.005);
+
+export const ON_HIP = createHandOnHipPose(WRIST_ON_HIP_POSITION);
+
+export const RELAXED = createArmPose([14, 2], [11, 16]);

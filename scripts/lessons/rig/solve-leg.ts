@@ -1,0 +1,102 @@
+import { MathUtils, Matrix4, Quaternion, Vector3 } from 'three';
+
+import { BIND_LEG_ABDUCTION_DEG, BIND_POSITIONS } from './bind-pose';
+import type { FootPose } from './body-pose';
+import { createRotation, solveMiddleJoint, transformBindPoint } from './kinematics';
+import {
+    type BoneTransform,
+    SHIN_LENGTH,
+    type Side,
+    SIDE_SIGNS,
+    THIGH_LENGTH,
+    TOE_HEIGHT,
+} from './skeleton';
+
+/** Slightly short of a straight leg, at which the knee's velocity is unbounded. */
+const MAX_LEG_REACH = (THIGH_LENGTH + SHIN_LENGTH) * 0.997;
+/** Width of the softplus that eases the leg into `MAX_LEG_REACH`. */
+const REACH_SOFTNESS = 0.005;
+/** World z of the ball of a foot whose pose has z = 0. */
+const BALL_ORIGIN_Z = 0.11;
+const HEEL_TO_BALL_LENGTH = 0.145;
+/** Range of `lift` over which a foot stops limiting the height of the pelvis. */
+const SUPPORT_LIFT_RANGE = [0.05, 0.2] as const;
+/** `lift` at which the toes have straightened after leaving the floor. */
+const STRAIGHT_TOE_LIFT = 0.07;
+
+type LegBones = Record<'thigh' | 'shin' | 'foot' | 'toe', BoneTransform>;
+
+/** The foot pivots about its ball, so a planted ball stays fixed whatever the heel does. */
+function computeFootTarget(side: Side, pose: FootPose): BoneTransform {
+    const rotation = createRotation(pose.heelDeg, SIDE_SIGNS[side] * pose.turnoutDeg, 0);
+    const toeRaise = HEEL_TO_BALL_LENGTH * Math.sin(MathUtils.degToRad(Math.max(0, -pose.heelDeg)));
+    const ball = new Vector3(pose.x, TOE_HEIGHT + pose.lift + toeRaise, BALL_ORIGIN_Z + pose.z);
+    const toe = { position: ball, rotation };
+
+    return {
+        position: transformBindPoint(BIND_POSITIONS[`${side}Foot`], `${side}Toe`, toe),
+        rotation,
+    };
+}
+
+function computeHipPosition(side: Side, pelvis: BoneTransform): Vector3 {
+    return transformBindPoint(BIND_POSITIONS[`${side}Thigh`], 'pelvis', pelvis);
+}
+
+function computeSegmentRotation(
+    side: Side,
+    start: Vector3,
+    end: Vector3,
+    hingeAxis: Vector3,
+): Quaternion {
+    const upAxis = start.clone().sub(end).normalize();
+    const basis = new Matrix4().makeBasis(hingeAxis, upAxis, hingeAxis.clone().cross(upAxis));
+
+    return new Quaternion()
+        .setFromRotationMatrix(basis)
+        .multiply(createRotation(0, 0, -SIDE_SIGNS[side] * BIND_LEG_ABDUCTION_DEG));
+}
+
+/** Distance by which `pelvis` must descend for the leg to reach a foot on or near the floor. */
+export function computePelvisDrop(side: Side, pose: FootPose, pelvis: BoneTransform): number {
+    const { x, y, z } = computeHipPosition(side, pelvis).sub(
+        computeFootTarget(side, pose).position,
+    );
+    const excessHeight = y - Math.sqrt(Math.max(0, MAX_LEG_REACH ** 2 - x ** 2 - z ** 2));
+    const supportWeight = 1 - MathUtils.smoothstep(pose.lift, ...SUPPORT_LIFT_RANGE);
+
+    return supportWeight * REACH_SOFTNESS * Math.log1p(Math.exp(excessHeight / REACH_SOFTNESS));
+}
+
+/** A raised foot that is out of reach gives a straight leg that points at it. */
+export function solveLeg(side: Side, pose: FootPose, pelvis: BoneTransform): LegBones {
+    const sign = SIDE_SIGNS[side];
+    const target = computeFootTarget(side, pose);
+    const hip = computeHipPosition(side, pelvis);
+    const hipToAnkle = target.position.clone().sub(hip).clampLength(0, MAX_LEG_REACH);
+    const ankle = hip.clone().add(hipToAnkle);
+
+    const kneeYaw = MathUtils.degToRad(sign * (pose.turnoutDeg + pose.kneeDeg));
+    const pole = new Vector3(Math.sin(kneeYaw), 0, Math.cos(kneeYaw));
+    const hingeAxis = pole.clone().cross(hipToAnkle).normalize();
+    const knee = solveMiddleJoint({
+        root: hip,
+        target: ankle,
+        pole,
+        upperLength: THIGH_LENGTH,
+        lowerLength: SHIN_LENGTH,
+    });
+
+    const foot = { position: ankle, rotation: target.rotation };
+    const toeWeight = pose.heelDeg < 0 ? 1 : MathUtils.smoothstep(pose.lift, 0, STRAIGHT_TOE_LIFT);
+
+    return {
+        thigh: { position: hip, rotation: computeSegmentRotation(side, hip, knee, hingeAxis) },
+        shin: { position: knee, rotation: computeSegmentRotation(side, knee, ankle, hingeAxis) },
+        foot,
+        toe: {
+            position: transformBindPoint(BIND_POSITIONS[`${side}Toe`], `${side}Foot`, foot),
+            rotation: createRotation(pose.heelDeg * toeWeight, sign * pose.turnoutDeg, 0),
+        },
+    };
+}
