@@ -6,7 +6,7 @@ import { findShapeFaults } from './shape';
 import { findTimeShiftMs } from './timing';
 import type { TrackPair } from './track-pair';
 import type { Correction } from './types';
-import { findWeakMoments, type WeakMoment } from './weak-moments';
+import { findWeakMoments, MIN_CLEAN_SCORE, type WeakMoment } from './weak-moments';
 
 const MAX_CORRECTION_COUNT = 3;
 
@@ -35,7 +35,7 @@ function explainMoment(pair: TrackPair, moment: WeakMoment): Correction | null {
 
     const [fault] = findShapeFaults(pair, part, frameIndex);
 
-    if (!fault) {
+    if (!fault || score >= MIN_CLEAN_SCORE) {
         return null;
     }
 

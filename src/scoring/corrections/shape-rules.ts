@@ -1,25 +1,10 @@
 import { wrapAngle } from '../math';
 import type { PartName } from '../types';
+import type { JointError } from './joint-errors';
 import type { ShapeCorrectionType } from './types';
 
 /** Within this of the origin of a measure, as a straight elbow is, either way counts as away. */
 const ORIGIN_TOLERANCE_DEG = 10;
-
-/** The user's error at one joint in one frame. Angles are in degrees, anticlockwise on screen. */
-export interface JointError {
-    frameIndex: number;
-    /** The user's joint angle, and the rotation that takes it to the reference's. */
-    angleDeg: number;
-    jointRotationDeg: number;
-    /** The direction of the user's segment below the joint. */
-    directionDeg: number;
-    /** As much of `jointRotationDeg` as also brings `directionDeg` closer to the reference's. */
-    segmentRotationDeg: number;
-    /** As in BodyView; `outwardSign` is where the limb's own side of the body is. */
-    leftSign: number;
-    forwardSign: number;
-    outwardSign: number;
-}
 
 /** Two opposite corrections along one measure of a joint. */
 export interface ShapeRule {
@@ -45,7 +30,7 @@ function measureMagnitudeChange(startDeg: number, rotationDeg: number): number {
 }
 
 function measureFlexion({ angleDeg, jointRotationDeg }: JointError): number {
-    return measureMagnitudeChange(angleDeg, jointRotationDeg);
+    return angleDeg === null ? 0 : measureMagnitudeChange(angleDeg, jointRotationDeg);
 }
 
 function measureElevation({ directionDeg, segmentRotationDeg }: JointError): number {

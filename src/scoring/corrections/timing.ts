@@ -1,19 +1,17 @@
 import { PART_ANGLE_NAMES } from '../angles';
 import { SAMPLE_INTERVAL_MS } from '../pose-track';
 import { PART_NAMES, type PartName } from '../types';
-import { computeJointRotations, type TrackPair } from './track-pair';
-import {
-    getScoredFrameIndices,
-    MIN_FRAME_COUNT,
-    type WeakMoment,
-    WINDOW_RADIUS,
-} from './weak-moments';
+import { computeJointRotation, type TrackPair } from './track-pair';
+import { getWindowFrameIndices, MIN_FRAME_COUNT, type WeakMoment } from './weak-moments';
 
 /** Smallest first, so that it wins a tie. */
 const FRAME_SHIFTS = [1, -1, 2, -2, 3, -3, 4, -4, 5, -5];
 
 /** The fraction of the weak part's error that may remain after the shift. */
-const MAX_RESIDUAL_RATIO = 0.5;
+const MAX_PART_RESIDUAL_RATIO = 0.5;
+
+/** The whole body must improve too: on its own, a rising arm that is too low also looks late. */
+const MAX_BODY_RESIDUAL_RATIO = 0.8;
 
 /** Returns the mean angle difference of `parts` at `frameShift`; NaN when too little is measured. */
 function computeMeanError(
@@ -26,12 +24,9 @@ function computeMeanError(
     let count = 0;
 
     for (const angleName of parts.flatMap((part) => PART_ANGLE_NAMES[part])) {
-        for (const rotationDeg of computeJointRotations(
-            pair,
-            angleName,
-            frameIndices,
-            frameShift,
-        )) {
+        for (const frameIndex of frameIndices) {
+            const rotationDeg = computeJointRotation(pair, angleName, frameIndex, frameShift);
+
             if (!Number.isNaN(rotationDeg)) {
                 sum += Math.abs(rotationDeg);
                 count++;
@@ -44,9 +39,11 @@ function computeMeanError(
 
 /** Returns how far the user is behind the reference, or null when no shift explains the moment. */
 export function findTimeShiftMs(pair: TrackPair, { part, frameIndex }: WeakMoment): number | null {
-    const frameIndices = getScoredFrameIndices(pair.series[part], frameIndex, WINDOW_RADIUS);
-    const maxPartErrorDeg = MAX_RESIDUAL_RATIO * computeMeanError(pair, [part], frameIndices, 0);
-    let lowestBodyErrorDeg = 0.8 * computeMeanError(pair, PART_NAMES, frameIndices, 0);
+    const frameIndices = getWindowFrameIndices(pair.series[part], frameIndex);
+    const maxPartErrorDeg =
+        MAX_PART_RESIDUAL_RATIO * computeMeanError(pair, [part], frameIndices, 0);
+    let lowestBodyErrorDeg =
+        MAX_BODY_RESIDUAL_RATIO * computeMeanError(pair, PART_NAMES, frameIndices, 0);
     let shiftMs = null;
 
     for (const frameShift of FRAME_SHIFTS) {

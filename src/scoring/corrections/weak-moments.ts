@@ -2,12 +2,16 @@ import { SAMPLE_FPS } from '../pose-track';
 import { type Comparison, PART_NAMES, type PartName } from '../types';
 
 /** Frames on each side of a window's centre. A window of 0.7 s holds about one dance move. */
-export const WINDOW_RADIUS = 3;
+const WINDOW_RADIUS = 3;
 
 /** A majority of a window's frames; fewer are not evidence. */
 export const MIN_FRAME_COUNT = WINDOW_RADIUS + 1;
 
-const MAX_WEAK_SCORE = 84;
+/** Below this a part's two angles are about 20 degrees out between them. */
+export const MIN_CLEAN_SCORE = 85;
+
+/** A late slow move costs few points, so moments up to this score are checked for timing. */
+const MAX_MOMENT_SCORE = 92;
 
 /** A local minimum of one part's moving average. */
 export interface WeakMoment {
@@ -61,7 +65,7 @@ function findPartWeakMoments(part: PartName, scores: Float32Array): WeakMoment[]
         const hasLowerNeighbour =
             windowScores[startIndex - 1] < score || windowScores[endIndex] < score;
 
-        if (score <= MAX_WEAK_SCORE && !hasLowerNeighbour) {
+        if (score <= MAX_MOMENT_SCORE && !hasLowerNeighbour) {
             moments.push({ part, frameIndex: Math.floor((startIndex + endIndex) / 2), score });
         }
         startIndex = endIndex;
@@ -77,24 +81,23 @@ export function findWeakMoments({ series }: Comparison): WeakMoment[] {
     );
 }
 
-/** True when the videos are aligned, something was scored and no part has a weak moment. */
+/**
+ * True when the videos are aligned and scored and no part falls below MIN_CLEAN_SCORE. It says why
+ * `findCorrections` returned nothing; a slightly late slow move can be clean and still be reported.
+ */
 export function isCleanComparison(comparison: Comparison): boolean {
     return (
         comparison.isAligned &&
         comparison.worstTMs !== null &&
-        findWeakMoments(comparison).length === 0
+        findWeakMoments(comparison).every(({ score }) => score >= MIN_CLEAN_SCORE)
     );
 }
 
-/** Returns the frames within `radius` of `centreIndex` that have a score, nearest first. */
-export function getScoredFrameIndices(
-    scores: Float32Array,
-    centreIndex: number,
-    radius: number,
-): number[] {
+/** Returns the frames of the window around `centreIndex` that have a score, nearest first. */
+export function getWindowFrameIndices(scores: Float32Array, centreIndex: number): number[] {
     const frameIndices = [centreIndex];
 
-    for (let distance = 1; distance <= radius; distance++) {
+    for (let distance = 1; distance <= WINDOW_RADIUS; distance++) {
         frameIndices.push(centreIndex - distance, centreIndex + distance);
     }
 

@@ -1,0 +1,202 @@
+import {
+    compareTracks,
+    createPoseTrackFromFrames,
+    findAlignment,
+    getFrameJoints,
+    isJointVisible,
+    JOINT_NAMES,
+    type PartName,
+    type PoseTrack,
+    type PreparedTrack,
+    prepareTrack,
+    runTask,
+    SAMPLE_INTERVAL_MS,
+    type ScoreSeries,
+    type TimeRange,
+} from '@/scoring';
+import { type Correction, findCorrections } from '@/scoring/corrections';
+
+import { type FaultJointName, measureAdvisedTravel } from './expected-direction';
+import {
+    getFrames,
+    hashToUnit,
+    mapJoints,
+    mirrorTrack,
+    rotateJoint,
+    shiftTrack,
+} from '../../test/tracks';
+
+/** Every copy starts this much later than its reference, so that alignment has work to do. */
+const COPY_OFFSET_MS = 700;
+
+export const FAULT_PARTS: Record<FaultJointName, PartName> = {
+    leftShoulder: 'leftArm',
+    rightShoulder: 'rightArm',
+    leftElbow: 'leftArm',
+    rightElbow: 'rightArm',
+    leftHip: 'leftLeg',
+    rightHip: 'rightLeg',
+    leftKnee: 'leftLeg',
+    rightKnee: 'rightLeg',
+    torso: 'torso',
+};
+
+/** A reference, and the copy of it into which faults are injected. */
+export interface Subject {
+    reference: PreparedTrack;
+    original: PoseTrack;
+    /** The scores of `original`, which say where a fault can be observed. */
+    series: ScoreSeries;
+}
+
+export interface RotationFault {
+    angleDeg: number;
+    durationMs: number;
+    /** Whether the rotation builds up over the first 200 ms and fades over the last 200 ms. */
+    isRamped?: boolean;
+    hasJitter?: boolean;
+}
+
+export function createSubjects(track: PoseTrack): Subject[] {
+    const reference = runTask(prepareTrack(track));
+
+    return [false, true].map((isMirrored) => {
+        const original = isMirrored ? mirrorTrack(track) : track;
+        const sync = { offsetMs: 0, isMirrored, isAligned: true };
+        const { series } = compareTracks(reference, runTask(prepareTrack(original)), sync);
+
+        return { reference, original, series };
+    });
+}
+
+export function runPipeline({ reference }: Subject, track: PoseTrack): Correction[] {
+    const mine = runTask(prepareTrack(shiftTrack(track, COPY_OFFSET_MS)));
+    const alignment = runTask(findAlignment(reference, mine, { expectedOffsetMs: 0 }));
+
+    return findCorrections(reference, mine, compareTracks(reference, mine, alignment));
+}
+
+/** Moves each joint at random by up to 3% of the torso length on each axis. */
+export function addJitter(track: PoseTrack): PoseTrack {
+    return mapJoints(track, (joint, jointName, { tMs, joints }) => {
+        const { leftShoulder = joint, leftHip = joint } = joints;
+        const torsoLengthPx = Math.hypot(
+            (leftShoulder.x - leftHip.x) * track.width,
+            (leftShoulder.y - leftHip.y) * track.height,
+        );
+        const [xPx, yPx] = [0, 1].map(
+            (axis) => 0.03 * torsoLengthPx * hashToUnit(tMs, JOINT_NAMES.indexOf(jointName), axis),
+        );
+
+        return { ...joint, x: joint.x + xPx / track.width, y: joint.y + yPx / track.height };
+    });
+}
+
+function getFrameIndices({ startMs, endMs }: TimeRange): number[] {
+    const frameCount = (endMs - startMs) / SAMPLE_INTERVAL_MS;
+
+    return Array.from({ length: frameCount }, (_, index) => startMs / SAMPLE_INTERVAL_MS + index);
+}
+
+/** Returns a range, chosen by `seed`, in which every frame has a score. */
+function pickScoredRange(
+    scores: Float32Array,
+    durationMs: number,
+    seed: number,
+): TimeRange | undefined {
+    const ranges = Array.from(scores, (_, index) => index * SAMPLE_INTERVAL_MS)
+        .map((startMs) => ({ startMs, endMs: startMs + durationMs }))
+        .filter((range) => getFrameIndices(range).every((index) => scores[index] >= 0));
+
+    return ranges[Math.floor(Math.abs(hashToUnit(seed)) * ranges.length)];
+}
+
+function countVisibleJoints(track: PoseTrack, frameIndex: number): number {
+    return Object.values(getFrameJoints(track, frameIndex)).filter(({ x, y, c }) =>
+        isJointVisible(x, y, c),
+    ).length;
+}
+
+/**
+ * Returns whether the first correction lies within the fault and names its part, its joint and a
+ * direction that holds both in the reported frame and summed over the fault. Returns null when the
+ * part is never in view for long enough, or the rotation takes it out of the frame.
+ */
+export function runRotationTrial(
+    subject: Subject,
+    jointName: FaultJointName,
+    { angleDeg, durationMs, isRamped, hasJitter }: RotationFault,
+    seed: number,
+): boolean | null {
+    const { original, series } = subject;
+    const range = pickScoredRange(series[FAULT_PARTS[jointName]], durationMs, seed);
+
+    if (!range) {
+        return null;
+    }
+
+    const frameIndices = getFrameIndices(range);
+    const insetsMs = isRamped ? [0, 100, 200] : [0];
+    const faulty = insetsMs.reduce(
+        (track, insetMs) =>
+            rotateJoint(track, {
+                jointName,
+                angleDeg: angleDeg / insetsMs.length,
+                startMs: range.startMs + insetMs,
+                endMs: range.endMs - insetMs,
+            }),
+        original,
+    );
+
+    if (
+        frameIndices.some(
+            (index) => countVisibleJoints(faulty, index) < countVisibleJoints(original, index),
+        )
+    ) {
+        return null;
+    }
+
+    const [correction] = runPipeline(subject, hasJitter ? addJitter(faulty) : faulty);
+
+    if (correction?.part !== FAULT_PARTS[jointName]) {
+        return false;
+    }
+
+    const travelsPx = frameIndices.map((index) =>
+        measureAdvisedTravel({ original, faulty }, index, jointName, correction.correctionType),
+    );
+    const reportedTravelPx = travelsPx[frameIndices.indexOf(correction.tMs / SAMPLE_INTERVAL_MS)];
+
+    return reportedTravelPx > 0 && travelsPx.reduce((sum, travelPx) => sum + travelPx) > 0;
+}
+
+/**
+ * Returns whether the first correction calls a section delayed by `shiftMs` late, or early when it
+ * is negative. Returns null unless the section is at most a third of the scored frames, since
+ * alignment may rightly follow a longer one.
+ */
+export function runTimingTrial(
+    subject: Subject,
+    { shiftMs, durationMs }: { shiftMs: number; durationMs: number },
+    seed: number,
+): boolean | null {
+    const { original, series } = subject;
+    const range = pickScoredRange(series.overall, durationMs, seed);
+    const scoredMs = series.overall.filter((score) => score >= 0).length * SAMPLE_INTERVAL_MS;
+
+    if (!range || scoredMs < 3 * durationMs) {
+        return null;
+    }
+
+    const frames = getFrames(original).map((frame, index, originalFrames) =>
+        frame.tMs >= range.startMs && frame.tMs < range.endMs
+            ? {
+                  ...frame,
+                  joints: originalFrames[index - shiftMs / SAMPLE_INTERVAL_MS]?.joints ?? {},
+              }
+            : frame,
+    );
+    const [correction] = runPipeline(subject, createPoseTrackFromFrames({ ...original, frames }));
+
+    return correction?.correctionType === (shiftMs > 0 ? 'late' : 'early');
+}
