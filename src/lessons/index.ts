@@ -1,11 +1,10 @@
 import type { PoseTrack } from '@/scoring';
 
 import { LESSONS } from './catalogue';
-import type { Lesson } from './lesson';
-import { createPoseTrackFromData } from './track-data';
+import { createPoseTrackFromData, type Lesson } from './lesson';
 
 export * from './lesson';
-export { createPoseTrackFromData, LESSONS };
+export { LESSONS };
 
 export function findLesson(id: string): Lesson | undefined {
     return LESSONS.find((lesson) => lesson.id === id);

@@ -1,4 +1,4 @@
-import type { VideoDimensions } from '@/scoring';
+import { createPoseTrack, type PoseTrack, type VideoDimensions } from '@/scoring';
 
 export const LESSON_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 
@@ -27,4 +27,13 @@ export interface Lesson extends LessonMetadata {
     posterAsset: number;
     /** Evaluates the track's JSON module on the first call, so that launch reads no track. */
     loadTrackData: () => LessonTrackData;
+}
+
+/** Frames that `values` does not reach have no person. */
+export function createPoseTrackFromData(trackData: LessonTrackData): PoseTrack {
+    const track = createPoseTrack(trackData);
+
+    track.values.set(trackData.values);
+
+    return track;
 }

@@ -1,0 +1,80 @@
+import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
+
+export type FillStyle = SKRSContext2D['fillStyle'];
+
+export type Rectangle = [x: number, y: number, width: number, height: number];
+
+/** `pathData` is in SVG notation. */
+export function fillPath(context: SKRSContext2D, pathData: string, fillStyle: FillStyle): void {
+    context.fillStyle = fillStyle;
+    context.fill(new Path2D(pathData));
+}
+
+export function strokePath(
+    context: SKRSContext2D,
+    pathData: string,
+    colour: string,
+    lineWidth: number,
+): void {
+    context.strokeStyle = colour;
+    context.lineWidth = lineWidth;
+    context.lineCap = 'round';
+    context.lineJoin = 'round';
+    context.stroke(new Path2D(pathData));
+}
+
+export function fillRectangle(
+    context: SKRSContext2D,
+    rectangle: Rectangle,
+    fillStyle: FillStyle,
+    cornerRadius: number | number[] = 0,
+): void {
+    context.fillStyle = fillStyle;
+    context.beginPath();
+    context.roundRect(...rectangle, cornerRadius);
+    context.fill();
+}
+
+export function getEllipsePath(x: number, y: number, radiusX: number, radiusY = radiusX): string {
+    const arc = `A${radiusX} ${radiusY} 0 0 1`;
+
+    return `M${x - radiusX} ${y}${arc} ${x + radiusX} ${y}${arc} ${x - radiusX} ${y}Z`;
+}
+
+export function fillCircle(
+    context: SKRSContext2D,
+    x: number,
+    y: number,
+    radius: number,
+    fillStyle: FillStyle,
+): void {
+    fillPath(context, getEllipsePath(x, y, radius), fillStyle);
+}
+
+/** Fills a circle that fades out from `colour`, which is `#rrggbb` or `#rrggbbaa`. */
+export function fillGlow(
+    context: SKRSContext2D,
+    x: number,
+    y: number,
+    radius: number,
+    colour: string,
+): void {
+    const gradient = context.createRadialGradient(x, y, 0, x, y, radius);
+
+    gradient.addColorStop(0, colour);
+    gradient.addColorStop(1, `${colour.slice(0, 7)}00`);
+    fillCircle(context, x, y, radius, gradient);
+}
+
+export function createVerticalGradient(
+    context: SKRSContext2D,
+    topY: number,
+    bottomY: number,
+    colours: readonly string[],
+): FillStyle {
+    const gradient = context.createLinearGradient(0, topY, 0, bottomY);
+
+    colours.forEach((colour, index) => gradient.addColorStop(index / (colours.length - 1), colour));
+
+    return gradient;
+}

@@ -1,0 +1,66 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+
+import { drawLivingRoom } from './backdrops/living-room';
+import { type Appearance, CLOTH_COLOURS, HAIR_COLOURS, SKIN_COLOURS } from './character/appearance';
+import { buildCharacter } from './character/character';
+import { getSamplePaths } from './output/asset-paths';
+import { writeFormattedFile, writeSampleCatalogue } from './output/catalogues';
+import { createRigTrack, sampleTrackPoses } from './output/rig-track';
+import { encodeVideo } from './output/video-encoder';
+import { createFrameRenderer, type Scene } from './raster/frame-renderer';
+import { createCamera } from './rig/camera';
+import { SAMPLE_DEFINITIONS, type SampleDefinition } from './sample-definitions';
+import { selectByIds } from './select-by-ids';
+
+const LEARNER_APPEARANCE: Appearance = {
+    skinColour: SKIN_COLOURS.light,
+    hair: { style: 'bob', colour: HAIR_COLOURS.chestnut },
+    top: { style: 'tShirt', colour: CLOTH_COLOURS.teal },
+    trousers: { style: 'leggings', colour: CLOTH_COLOURS.charcoal },
+    shoeColour: CLOTH_COLOURS.violet,
+    accentColour: CLOTH_COLOURS.coral,
+};
+
+async function renderSample(definition: SampleDefinition, scene: Scene): Promise<void> {
+    const { id, title, lessonId, format, durationMs, samplePose } = definition;
+    const { width, height, fps } = format;
+    const metadata = {
+        id,
+        title,
+        lessonId,
+        isInLibrary: lessonId === null,
+        width,
+        height,
+        fps,
+        durationMs,
+    };
+    const paths = getSamplePaths(id);
+    const camera = createCamera(width / height);
+    const renderPose = createFrameRenderer(scene, camera, format);
+    const trackPoses = samplePose ? sampleTrackPoses(samplePose, durationMs) : [];
+
+    mkdirSync(paths.directory, { recursive: true });
+    await encodeVideo(
+        {
+            ...format,
+            durationMs,
+            renderFrame: (timeMs) => renderPose(samplePose?.(timeMs) ?? null),
+        },
+        paths.video,
+    );
+    writeFileSync(paths.track, JSON.stringify(createRigTrack(trackPoses, camera, metadata)));
+    await writeFormattedFile(paths.metadata, JSON.stringify(metadata));
+}
+
+async function renderSamples(ids: string[]): Promise<void> {
+    const scene = { backdrop: drawLivingRoom, character: buildCharacter(LEARNER_APPEARANCE) };
+
+    for (const definition of selectByIds(SAMPLE_DEFINITIONS, ids)) {
+        await renderSample(definition, scene);
+        console.log(`Rendered ${definition.id}`);
+    }
+
+    await writeSampleCatalogue(SAMPLE_DEFINITIONS.map(({ id }) => id));
+}
+
+void renderSamples(process.argv.slice(2));
