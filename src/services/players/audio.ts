@@ -19,6 +19,12 @@ function createPlayer(source: AudioSource): AudioPlayer {
     return createAudioPlayer(source, { keepAudioSessionActive: true });
 }
 
+function releasePlayer(player: AudioPlayer): void {
+    // `remove` unregisters the player from the module; `release` frees its decoder.
+    player.remove();
+    player.release();
+}
+
 function setRecordingMode(isRecording: boolean): Promise<void> {
     // Omitted fields are reset, so every call passes all of them.
     return setAudioModeAsync({
@@ -73,8 +79,14 @@ function createSongPlayer(player: AudioPlayer, onSystemPause: () => void): SongP
 
     return {
         play() {
-            player.play();
             isPlaying = true;
+
+            try {
+                player.play();
+            } catch {
+                // iOS throws when it cannot activate the audio session, as during a call.
+                scheduleSystemPauseCheck();
+            }
         },
 
         pause() {
@@ -88,12 +100,6 @@ function createSongPlayer(player: AudioPlayer, onSystemPause: () => void): SongP
             releasePlayer(player);
         },
     };
-}
-
-function releasePlayer(player: AudioPlayer): void {
-    // `remove` unregisters the player from the module; `release` frees its decoder.
-    player.remove();
-    player.release();
 }
 
 async function loadSong(songUri: string, onSystemPause: () => void): Promise<SongPlayer> {

@@ -39,33 +39,38 @@ function createExpoPlayer(videoUri: string): ExpoVideo.VideoPlayer {
     return player;
 }
 
+/** Settles on the first result, because the status returns to `loading` on every seek. */
+function waitUntilLoaded(player: ExpoVideo.VideoPlayer): Promise<void> {
+    return new Promise((resolve, reject) => {
+        function handleStatus({ status, error }: ExpoVideo.StatusChangeEventPayload): void {
+            if (status === 'readyToPlay') {
+                resolve();
+            } else if (status === 'error') {
+                reject(new Error(`Video failed to load: ${error?.message}`));
+            }
+        }
+
+        player.addListener('statusChange', handleStatus);
+        handleStatus({ status: player.status });
+    });
+}
+
 export function createVideoPlayer(videoUri: string): VideoPlayer {
     const timeListeners = new Set<(timeMs: number) => void>();
     /** Null after `release`, because any access to a released native player throws. */
     let player: ExpoVideo.VideoPlayer | null = createExpoPlayer(videoUri);
+    const loading = waitUntilLoaded(player);
     let speed = 1;
     let isPlaying = false;
     let isScrubbing = false;
     let scrubTargetMs: number | null = null;
 
+    // Loading can fail before `waitUntilReady` is called to report it.
+    loading.catch(() => {});
+
     // Reading `player.currentTime` blocks on Android's main thread, so only payloads are used.
     player.addListener('timeUpdate', ({ currentTime }) => {
         timeListeners.forEach((listener) => listener(currentTime * 1000));
-    });
-
-    let stopLoading: () => void;
-    const loadResult = new Promise<Error | null>((resolve) => {
-        const handleStatus = ({ status, error }: ExpoVideo.StatusChangeEventPayload): void => {
-            if (status === 'readyToPlay') {
-                resolve(null);
-            } else if (status === 'error') {
-                resolve(new Error(`videoUri ${videoUri} failed to load: ${error?.message}`));
-            }
-        };
-
-        stopLoading = () => resolve(null);
-        player?.addListener('statusChange', handleStatus);
-        handleStatus({ status: player?.status ?? 'idle' });
     });
 
     function assignProperties(properties: Partial<ExpoVideo.VideoPlayer>): void {
@@ -84,10 +89,13 @@ export function createVideoPlayer(videoUri: string): VideoPlayer {
         View: () => player && <VideoSurface player={player} />,
 
         async waitUntilReady() {
-            const error = await rejectOnTimeout(loadResult, LOAD_TIMEOUT_MS, `Loading ${videoUri}`);
-
-            if (error) {
-                throw error;
+            try {
+                await rejectOnTimeout(loading, LOAD_TIMEOUT_MS, `Loading ${videoUri}`);
+            } catch (error) {
+                // A released player never finishes loading, which is not a failure.
+                if (player) {
+                    throw error;
+                }
             }
         },
 
@@ -141,14 +149,7 @@ export function createVideoPlayer(videoUri: string): VideoPlayer {
             };
         },
 
-        addEndListener(listener) {
-            const subscription = player?.addListener('playToEnd', listener);
-
-            return () => subscription?.remove();
-        },
-
         release() {
-            stopLoading();
             timeListeners.clear();
             updateTimeInterval();
             player?.release();
