@@ -7,6 +7,9 @@ import { isJointVisible } from '../visibility';
 /** Below this fraction of its usual length, a segment points too nearly at the camera to measure. */
 const MIN_LENGTH_RATIO = 0.35;
 
+/** The shoulders are this wide when the dancer is turned 60 degrees from the camera. */
+const SIDE_ON_WIDTH_RATIO = 0.5;
+
 /** The ends of each segment and its usual length in torso lengths. */
 const SEGMENTS: Record<SegmentName, { start: JointName; end: JointName; usualLength: number }> = {
     leftUpperArm: { start: 'leftShoulder', end: 'leftElbow', usualLength: 0.52 },
@@ -58,9 +61,12 @@ export function getBodyView({ track, directions }: PreparedTrack, frameIndex: nu
 
         return Math.hypot(end.x - start.x, end.y - start.y) / SEGMENTS[name].usualLength;
     });
-    const minScale = MIN_LENGTH_RATIO * computeMedian(new Float32Array(scales));
-    const foreshortenedSegments = SEGMENT_NAMES.filter((_, index) => scales[index] < minScale);
-    const isSideOn = foreshortenedSegments.includes('shoulderLine');
+    const bodyScale = computeMedian(new Float32Array(scales));
+    const foreshortenedSegments = SEGMENT_NAMES.filter(
+        (_, index) => scales[index] < MIN_LENGTH_RATIO * bodyScale,
+    );
+    const isSideOn =
+        scales[SEGMENT_NAMES.indexOf('shoulderLine')] < SIDE_ON_WIDTH_RATIO * bodyScale;
     const leftX = getUprightX('leftShoulder');
     const rightX = getUprightX('rightShoulder');
 

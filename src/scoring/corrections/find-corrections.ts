@@ -11,7 +11,7 @@ import { findWeakMoments, MIN_CLEAN_SCORE, type WeakMoment } from './weak-moment
 const MAX_CORRECTION_COUNT = 3;
 
 /** These bound the work on a long video: the moments examined, and the corrections chosen from. */
-const MAX_MOMENT_COUNT = 60;
+const MAX_EXAMINED_COUNT = 24;
 const MAX_CANDIDATE_COUNT = 8;
 
 const MIN_SEPARATION_MS = 1500;
@@ -22,20 +22,29 @@ const MIN_REPEAT_SEPARATION_MS = 3000;
 /** Repeated advice gives way to different advice that scores up to this much higher. */
 const REPEAT_PENALTY = 15;
 
-function explainMoment(pair: TrackPair, moment: WeakMoment): Correction | null {
-    const { part, frameIndex, score } = moment;
-    const shiftMs = findTimeShiftMs(pair, moment);
+function findTimingCorrection(
+    pair: TrackPair,
+    { part, frameIndex, score }: WeakMoment,
+): Correction | null {
+    const shiftMs = findTimeShiftMs(pair, part, frameIndex);
 
-    if (shiftMs !== null) {
-        const tMs = frameIndex * SAMPLE_INTERVAL_MS;
-        const correctionType = shiftMs > 0 ? 'late' : 'early';
-
-        return { tMs, part, correctionType, isBilateral: false, score, shiftMs };
+    if (shiftMs === null) {
+        return null;
     }
 
-    const [fault] = findShapeFaults(pair, part, frameIndex);
+    const tMs = frameIndex * SAMPLE_INTERVAL_MS;
+    const correctionType = shiftMs > 0 ? 'late' : 'early';
 
-    if (!fault || score >= MIN_CLEAN_SCORE) {
+    return { tMs, part, correctionType, isBilateral: false, score, shiftMs };
+}
+
+function findShapeCorrection(
+    pair: TrackPair,
+    { part, frameIndex, score }: WeakMoment,
+): Correction | null {
+    const [fault] = score < MIN_CLEAN_SCORE ? findShapeFaults(pair, part, frameIndex) : [];
+
+    if (!fault) {
         return null;
     }
 
@@ -65,6 +74,32 @@ function isSeparateMoment(first: Correction, second: Correction): boolean {
         : MIN_SEPARATION_MS;
 
     return Math.abs(first.tMs - second.tMs) >= minSeparationMs;
+}
+
+/** Returns a correction for each of the first separate `moments` that has a clear cause. */
+function findCandidates(pair: TrackPair, moments: WeakMoment[]): Correction[] {
+    const candidates: Correction[] = [];
+    let examinedCount = 0;
+
+    for (const moment of moments) {
+        const momentMs = moment.frameIndex * SAMPLE_INTERVAL_MS;
+
+        if (candidates.some(({ tMs }) => Math.abs(tMs - momentMs) < MIN_SEPARATION_MS)) {
+            continue;
+        }
+
+        const correction = findTimingCorrection(pair, moment) ?? findShapeCorrection(pair, moment);
+
+        examinedCount++;
+        if (correction && candidates.every((other) => isSeparateMoment(other, correction))) {
+            candidates.push(correction);
+        }
+        if (candidates.length === MAX_CANDIDATE_COUNT || examinedCount === MAX_EXAMINED_COUNT) {
+            break;
+        }
+    }
+
+    return candidates;
 }
 
 /** Keeps the order of `candidates`, which is worst first. */
@@ -100,18 +135,6 @@ export function findCorrections(
 
     const frameOffset = Math.round(offsetMs / SAMPLE_INTERVAL_MS);
     const pair = { reference, mine, series, isMirrored, frameOffset };
-    const candidates: Correction[] = [];
 
-    for (const moment of findWeakMoments(comparison).slice(0, MAX_MOMENT_COUNT)) {
-        const correction = explainMoment(pair, moment);
-
-        if (correction && candidates.every((other) => isSeparateMoment(other, correction))) {
-            candidates.push(correction);
-        }
-        if (candidates.length === MAX_CANDIDATE_COUNT) {
-            break;
-        }
-    }
-
-    return selectVariedCorrections(candidates);
+    return selectVariedCorrections(findCandidates(pair, findWeakMoments(comparison)));
 }

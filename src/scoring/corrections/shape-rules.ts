@@ -6,6 +6,9 @@ import type { ShapeCorrectionType } from './types';
 /** Within this of the origin of a measure, as a straight elbow is, either way counts as away. */
 const ORIGIN_TOLERANCE_DEG = 10;
 
+/** Seen from the front, a leg nearer to vertical than this is placed sideways and not lifted. */
+const MIN_LIFTED_LEG_DEG = 60;
+
 /** Two opposite corrections along one measure of a joint. */
 export interface ShapeRule {
     /** 0 for the part's proximal angle and 1 for its distal angle. */
@@ -37,6 +40,14 @@ function measureElevation({ directionDeg, segmentRotationDeg }: JointError): num
     return measureMagnitudeChange(directionDeg, segmentRotationDeg);
 }
 
+function measureLegElevation(error: JointError): number {
+    const changeDeg = measureElevation(error);
+    const highestDeg = Math.abs(error.directionDeg) + Math.max(changeDeg, 0);
+    const isSideOn = error.leftSign === 0;
+
+    return isSideOn || highestDeg >= MIN_LIFTED_LEG_DEG ? changeDeg : 0;
+}
+
 function measureAbduction({ directionDeg, segmentRotationDeg, outwardSign }: JointError): number {
     return outwardSign * measureMagnitudeChange(wrapAngle(directionDeg + 90), segmentRotationDeg);
 }
@@ -65,17 +76,17 @@ const DISTAL = 1;
 const ARM_RULES = [
     createRule(PROXIMAL, measureElevation, 'raiseArm', 'lowerArm'),
     createRule(PROXIMAL, measureAbduction, 'moveArmOut', 'moveArmIn', { weight: 0.8 }),
-    createRule(DISTAL, measureFlexion, 'bendElbow', 'straightenElbow', { weight: 0.9 }),
-    createRule(DISTAL, measureElevation, 'raiseForearm', 'lowerForearm', { weight: 0.6 }),
-    createRule(DISTAL, measureAbduction, 'moveForearmOut', 'moveForearmIn', { weight: 0.55 }),
+    createRule(DISTAL, measureFlexion, 'bendElbow', 'straightenElbow', { weight: 0.7 }),
+    createRule(DISTAL, measureElevation, 'raiseForearm', 'lowerForearm', { weight: 0.45 }),
+    createRule(DISTAL, measureAbduction, 'moveForearmOut', 'moveForearmIn', { weight: 0.4 }),
 ];
 
 const LEG_RULES = [
     createRule(PROXIMAL, measureAbduction, 'moveLegOut', 'moveLegIn'),
-    createRule(PROXIMAL, measureElevation, 'raiseLeg', 'lowerLeg', { weight: 0.8 }),
-    createRule(DISTAL, measureFlexion, 'bendKnee', 'straightenKnee', { weight: 0.9 }),
-    createRule(DISTAL, measureAbduction, 'moveFootOut', 'moveFootIn', { weight: 0.6 }),
-    createRule(DISTAL, measureElevation, 'raiseFoot', 'lowerFoot', { weight: 0.55 }),
+    createRule(PROXIMAL, measureLegElevation, 'raiseLeg', 'lowerLeg', { weight: 0.8 }),
+    createRule(DISTAL, measureFlexion, 'bendKnee', 'straightenKnee', { weight: 0.7 }),
+    createRule(DISTAL, measureAbduction, 'moveFootOut', 'moveFootIn', { weight: 0.45 }),
+    createRule(DISTAL, measureLegElevation, 'raiseFoot', 'lowerFoot', { weight: 0.4 }),
 ];
 
 const TORSO_RULES = [
