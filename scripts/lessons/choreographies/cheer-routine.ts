@@ -1,13 +1,7 @@
 import { ON_HIP, OVERHEAD } from '../moves/arm-poses';
-import { KNEE_LIFT, MARCH, STEP_TOUCH } from '../moves/basic-steps';
-import {
-    K_LUNGES,
-    L_MOTIONS,
-    LIBERTY_AND_KICK,
-    POWER_STANCE,
-    STAR_JUMP,
-    V_AND_T_MOTIONS,
-} from '../moves/cheer';
+import { DIAGONAL_REACHES } from '../moves/basic-arms';
+import { KNEE_LIFT, MARCH, POWER_STANCE, V_STEP } from '../moves/basic-steps';
+import { K_LUNGES, L_MOTIONS, LIBERTY_AND_KICK, STAR_JUMP, V_AND_T_MOTIONS } from '../moves/cheer';
 import { SWAY_COUNT_IN } from '../moves/count-ins';
 import { NARROW_FINISH } from '../moves/stances';
 import { defineChoreography } from '../rig/choreography';
@@ -25,10 +19,10 @@ export const CHEER_ROUTINE_LESSON = defineChoreography({
     phrases: [
         [POWER_STANCE, V_AND_T_MOTIONS],
         [K_LUNGES],
-        [STEP_TOUCH, L_MOTIONS],
+        [V_STEP, L_MOTIONS],
         [LIBERTY_AND_KICK],
+        [KNEE_LIFT, DIAGONAL_REACHES],
         [MARCH, V_AND_T_MOTIONS],
-        [KNEE_LIFT, L_MOTIONS],
         [STAR_JUMP],
     ],
     finalPose: { ...NARROW_FINISH, leftArm: ON_HIP, rightArm: OVERHEAD },

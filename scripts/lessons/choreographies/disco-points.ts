@@ -1,7 +1,7 @@
 import { HIGH_V, ON_HIP } from '../moves/arm-poses';
 import { SIDE_TAP, STEP_TOUCH } from '../moves/basic-steps';
 import { SWAY_COUNT_IN } from '../moves/count-ins';
-import { DISCO_POINT, DOUBLE_POINTS, HITCHHIKES, ROLL_AND_POINT } from '../moves/disco';
+import { DISCO_POINT, HITCHHIKES, ROLL_AND_POINT, SKY_POINTS } from '../moves/disco';
 import { WIDE_FINISH } from '../moves/stances';
 import { defineChoreography } from '../rig/choreography';
 import { alternateSides, mirrorMove, repeatMove } from '../rig/move';
@@ -19,7 +19,7 @@ export const DISCO_POINTS_LESSON = defineChoreography({
     phrases: [
         [DISCO_POINT],
         [mirrorMove(DISCO_POINT)],
-        [SIDE_TAP, DOUBLE_POINTS],
+        [SIDE_TAP, SKY_POINTS],
         [STEP_TOUCH, ROLL_AND_POINT],
         [SIDE_TAP, HITCHHIKES],
         [alternateSides(repeatMove(DISCO_POINT, 2))],

@@ -6,10 +6,11 @@ import {
     HANDS_ON_HIPS,
     OPEN_AND_CLAP,
 } from '../moves/basic-arms';
-import { DOUBLE_SIDE_STEP, GRAPEVINE, HEEL_DIGS } from '../moves/basic-steps';
+import { DOUBLE_SIDE_STEP, GRAPEVINE, HEEL_DIGS, HIP_SWAY, SIDE_CLOSE } from '../moves/basic-steps';
 import { SWAY_COUNT_IN } from '../moves/count-ins';
-import { NARROW_FINISH } from '../moves/stances';
+import { WIDE_FINISH } from '../moves/stances';
 import { defineChoreography } from '../rig/choreography';
+import { concatMoves } from '../rig/move';
 
 export const GRAPEVINE_LESSON = defineChoreography({
     id: 'grapevine',
@@ -27,7 +28,7 @@ export const GRAPEVINE_LESSON = defineChoreography({
         [GRAPEVINE, CLAP_ON_FOUR],
         [DOUBLE_SIDE_STEP, ELBOW_LIFTS_AND_CLAP],
         [GRAPEVINE, CIRCLE_TO_OVERHEAD_CLAP],
-        [HEEL_DIGS, OPEN_AND_CLAP],
+        [concatMoves(SIDE_CLOSE, HEEL_DIGS, HIP_SWAY), OPEN_AND_CLAP],
     ],
-    finalPose: { ...NARROW_FINISH, leftArm: BESIDE_HEAD, rightArm: ON_HIP },
+    finalPose: { ...WIDE_FINISH, leftArm: BESIDE_HEAD, rightArm: ON_HIP },
 });

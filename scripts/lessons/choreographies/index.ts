@@ -1,4 +1,3 @@
-import type { Choreography } from '../rig/choreography';
 import { BHANGRA_LESSON } from './bhangra';
 import { CHA_CHA_LESSON } from './cha-cha';
 import { CHARLESTON_LESSON } from './charleston';
@@ -19,6 +18,7 @@ import { TUTTING_LESSON } from './tutting';
 import { V_STEP_LESSON } from './v-step';
 import { WAACKING_ARMS_LESSON } from './waacking-arms';
 import { WARRIOR_FLOW_LESSON } from './warrior-flow';
+import type { Choreography } from '../rig/choreography';
 
 /** In the order of the Lessons tab. */
 export const CHOREOGRAPHIES: readonly Choreography[] = [

@@ -14,7 +14,7 @@ export const JUMPING_JACKS_LESSON = defineChoreography({
     tempoBpm: 116,
     musicStyle: 'house',
     bounceDepth: 0.008,
-    posterBeat: 28.05,
+    posterBeat: 38.05,
     countIn: SWAY_COUNT_IN,
     phrases: [
         [STEP_JACKS, HALF_JACK_ARMS],

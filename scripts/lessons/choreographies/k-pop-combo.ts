@@ -33,7 +33,7 @@ export const K_POP_COMBO_LESSON = defineChoreography({
         [SHOULDER_TILTS, FLOWER_AND_HEART],
         [TWO_STEP, SYNCOPATED_PUNCHES],
         [KNEE_LIFT, DIAGONAL_LINES],
-        [concatMoves(CROSS_AND_SLASH, ARROW_AND_HIP_POPS)],
+        [concatMoves(CROSS_AND_SLASH, KNEE_TWISTS_AND_ROLL)],
     ],
     finalPose: { ...WIDE_FINISH, ...poseBothArms(HEART) },
 });

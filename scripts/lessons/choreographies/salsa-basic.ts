@@ -20,7 +20,7 @@ export const SALSA_BASIC_LESSON = defineChoreography({
     tempoBpm: 148,
     musicStyle: 'latin',
     bounceDepth: 0.006,
-    posterBeat: 52.2,
+    posterBeat: 53.3,
     countIn: SWAY_COUNT_IN,
     phrases: [
         [SALSA_BASIC, HANDS_ON_HIPS],

@@ -1,15 +1,16 @@
 import { poseBothArms } from '../moves/arm-move';
 import { ON_HIP } from '../moves/arm-poses';
-import { SWAY_COUNT_IN } from '../moves/count-ins';
 import {
     HANDS_AT_CHEST,
+    LOW_GLIDES,
+    LUNGE_COUNT_IN,
     SIDE_LUNGE,
     SKATER_ARMS,
     SKATER_BOUNDS,
     SKATER_STEPS,
-    STEP_OUT_AND_LUNGE,
     WIDE_SKATER_ARMS,
 } from '../moves/skaters';
+import { ON_BALL } from '../moves/stances';
 import { defineChoreography } from '../rig/choreography';
 import { alternateSides } from '../rig/move';
 
@@ -22,17 +23,17 @@ export const SPEED_SKATERS_LESSON = defineChoreography({
     musicStyle: 'funk',
     bounceDepth: 0,
     posterBeat: 37,
-    countIn: SWAY_COUNT_IN,
+    countIn: LUNGE_COUNT_IN,
     phrases: [
-        [STEP_OUT_AND_LUNGE],
         [alternateSides(SIDE_LUNGE)],
+        [LOW_GLIDES, SKATER_ARMS],
         [SKATER_STEPS, HANDS_AT_CHEST],
         [SKATER_STEPS, SKATER_ARMS],
         [SKATER_BOUNDS, WIDE_SKATER_ARMS],
     ],
     finalPose: {
-        leftFoot: { x: 0.2, z: -0.2 },
-        torso: { x: -0.1, z: -0.08 },
+        leftFoot: { ...ON_BALL, x: 0.05, z: -0.25 },
+        torso: { x: -0.22, z: -0.05 },
         ...poseBothArms(ON_HIP),
     },
 });

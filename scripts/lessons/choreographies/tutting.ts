@@ -1,5 +1,4 @@
-import { HEEL_DIGS, SIDE_TAP } from '../moves/basic-steps';
-import { POWER_STANCE } from '../moves/cheer';
+import { HEEL_DIGS, POWER_STANCE, SIDE_TAP } from '../moves/basic-steps';
 import { SWAY_COUNT_IN } from '../moves/count-ins';
 import { NARROW_FINISH } from '../moves/stances';
 import {

@@ -1,6 +1,5 @@
 import { BESIDE_HEAD, HIGH_V } from '../moves/arm-poses';
-import { HIP_SWAY, SIDE_TAP, STEP_TOUCH, V_STEP } from '../moves/basic-steps';
-import { POWER_STANCE } from '../moves/cheer';
+import { HIP_SWAY, POWER_STANCE, SIDE_TAP, STEP_TOUCH, V_STEP } from '../moves/basic-steps';
 import { SWAY_COUNT_IN } from '../moves/count-ins';
 import { STEP_AND_POINT } from '../moves/jazz';
 import { NARROW_FINISH } from '../moves/stances';

@@ -1,7 +1,11 @@
 import { poseBothArms } from '../moves/arm-move';
 import { HIGH_V } from '../moves/arm-poses';
-import { STANDING_COUNT_IN } from '../moves/count-ins';
-import { SIDE_ANGLE_AND_STAR, STAR_AND_GODDESS, WARRIOR_AND_REVERSE } from '../moves/yoga';
+import {
+    SIDE_ANGLE_AND_STAR,
+    STAR_AND_GODDESS,
+    STRADDLE_COUNT_IN,
+    WARRIOR_AND_REVERSE,
+} from '../moves/yoga';
 import { defineChoreography } from '../rig/choreography';
 import { mirrorMove } from '../rig/move';
 
@@ -14,7 +18,7 @@ export const WARRIOR_FLOW_LESSON = defineChoreography({
     musicStyle: 'ambient',
     bounceDepth: 0,
     posterBeat: 15,
-    countIn: STANDING_COUNT_IN,
+    countIn: STRADDLE_COUNT_IN,
     phrases: [
         [STAR_AND_GODDESS],
         [WARRIOR_AND_REVERSE],

@@ -4,10 +4,10 @@ export { ON_HIP, RELAXED } from '../rig/arm-pose';
 
 // Straight arms, from low to high.
 export const LOW_V = createArmPose([40, 5], [43, 10], { palmDeg: 40 });
-export const SIDE = createArmPose([88, 6], [90, 8], { palmDeg: 90 });
+export const SIDE = createArmPose([88, 6], [90, 8], { palmDeg: 62 });
 export const SIDE_PALM_UP = createArmPose([88, 8], [95, 10], { palmDeg: -50 });
 export const HIGH_V = createArmPose([140, 8], [144, 10], { palmDeg: 55 });
-export const OVERHEAD = createArmPose([168, 8], [175, 8]);
+export const OVERHEAD = createArmPose([168, 8], [175, 8], { palmDeg: 35 });
 export const ACROSS_LOW = createArmPose([-4, 38], [-38, 30], { palmDeg: 40 });
 
 // Bent arms, from low to high.
@@ -19,11 +19,11 @@ export const PUMP_FRONT = createArmPose([16, 24], [-150, 48]);
 export const OPEN = createArmPose([44, 10], [104, 44], { hand: [116, 44], palmDeg: -40 });
 export const AT_SHOULDER = createArmPose([28, 14], [172, 36], { palmDeg: 40 });
 export const JAZZ_HAND = createArmPose([42, 8], [138, 24], { palmDeg: 55 });
-export const BROKEN_T = createArmPose([86, 18], [-92, 28], { palmDeg: 90 });
+export const BROKEN_T = createArmPose([86, 18], [-92, 30], { palmDeg: 55 });
 export const SCARECROW = createArmPose([86, 4], [4, 14], { palmDeg: 90 });
 export const GOALPOST = createArmPose([88, 8], [176, 10], { palmDeg: 86 });
-export const BESIDE_HEAD = createArmPose([118, 12], [-122, 4], { hand: [-150, 0], palmDeg: 20 });
-export const CROWN = createArmPose([150, 10], [-154, 10], { hand: [-150, 8], palmDeg: 30 });
+export const BESIDE_HEAD = createArmPose([118, 12], [-122, 4], { hand: [-150, 0], palmDeg: 45 });
+export const CROWN = createArmPose([150, 10], [-154, 10], { hand: [-150, 8], palmDeg: 65 });
 
 // Hands in contact.
 export const CLAP = createContactPose({

@@ -6,7 +6,6 @@ import {
     CROWN,
     GOALPOST,
     HIGH_V,
-    JAZZ_HAND,
     LOW_OPEN,
     ON_HIP,
     OPEN,
@@ -41,7 +40,7 @@ export const V_REACHES = createArmMove([[HIGH_V, ON_HIP], HIGH_V, [ON_HIP, HIGH_
 
 export const V_REACHES_AND_CLAP = createArmMove([[HIGH_V, AT_SHOULDER], HIGH_V, OPEN, CLAP]);
 
-export const CLAP_ON_FOUR = createArmMove([LOW_OPEN, SWING_OUT, JAZZ_HAND, CLAP]);
+export const CLAP_ON_FOUR = createArmMove([LOW_OPEN, SWING_OUT, AT_SHOULDER, CLAP]);
 
 export const ELBOW_LIFTS_AND_CLAP = createArmMove([SCARECROW, RELAXED, SCARECROW, CLAP]);
 

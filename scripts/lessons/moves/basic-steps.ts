@@ -1,4 +1,4 @@
-import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
+import { alternateSides, concatMoves, type Move, setTransitionBeats } from '../rig/move';
 import {
     DIP,
     HEEL_DIG,
@@ -40,6 +40,15 @@ export const HIP_SWAY = alternateSides({
     beatCount: 1,
     keyframes: [{ beat: 0, leftFoot: { x: WIDE }, torso: { ...ON_LEFT, x: 0.08, y: -0.04 } }],
 });
+
+/** Feet apart and still, with a dip that accents every other count. */
+export const POWER_STANCE: Move = {
+    beatCount: 2,
+    keyframes: [
+        { beat: 0, leftFoot: { x: WIDE }, torso: { ...DIP, x: 0.05, y: -0.09 } },
+        { beat: 1, rightFoot: { x: -WIDE }, torso: {} },
+    ],
+};
 
 export const MARCH = alternateSides(
     setTransitionBeats(0.75, {
@@ -115,13 +124,30 @@ export const GRAPEVINE = alternateSides({
     ],
 });
 
-/** Side, close, side, touch. Covers the same floor as `GRAPEVINE`. */
-export const DOUBLE_SIDE_STEP = alternateSides({
-    beatCount: 4,
+/** Returns to the centre from the right-hand end of `GRAPEVINE`. */
+export const SIDE_CLOSE: Move = {
+    beatCount: 2,
     keyframes: [
         { beat: 0, leftFoot: { x: NARROW }, torso: { ...DIP, x: -0.1, chestRollDeg: 5 } },
         { beat: 1, rightFoot: { x: -NARROW }, torso: { x: 0.01, y: 0.01 } },
-        { beat: 2, leftFoot: { x: 0.48, z: 0.04 }, torso: { ...DIP, x: 0.23, chestRollDeg: 5 } },
-        { beat: 3, rightFoot: { ...TOE_TOUCH, x: 0.26 }, torso: { ...ON_LEFT, x: 0.41, z: 0.02 } },
     ],
-});
+};
+
+/** Side, close, side, touch. Covers the same floor as `GRAPEVINE`. */
+export const DOUBLE_SIDE_STEP = alternateSides(
+    concatMoves(SIDE_CLOSE, {
+        beatCount: 2,
+        keyframes: [
+            {
+                beat: 0,
+                leftFoot: { x: 0.48, z: 0.04 },
+                torso: { ...DIP, x: 0.23, chestRollDeg: 5 },
+            },
+            {
+                beat: 1,
+                rightFoot: { ...TOE_TOUCH, x: 0.26 },
+                torso: { ...ON_LEFT, x: 0.41, z: 0.02 },
+            },
+        ],
+    }),
+);

@@ -52,7 +52,7 @@ export const DIAGONAL_KICKS = alternateSides({
         { beat: 0.55, transitionBeats: 0.75, rightFoot: { ...KNEE_UP, x: -0.18, lift: 0.22 } },
         {
             beat: 1,
-            rightFoot: { x: -0.62, z: 0.34, lift: 0.3, heelDeg: -25, turnoutDeg: 45 },
+            rightFoot: { x: -0.7, z: 0.36, lift: 0.3, heelDeg: -25, turnoutDeg: 45 },
             torso: { x: 0.08, y: -0.03, hipRollDeg: -9, chestRollDeg: -3, headYawDeg: -15 },
         },
     ],

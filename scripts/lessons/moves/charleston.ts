@@ -5,12 +5,13 @@ import { createArmMove, poseBothArms } from './arm-move';
 import { HIGH_V, JAZZ_HAND, LOW_OPEN } from './arm-poses';
 import { DIP, NARROW } from './stances';
 
-const FLAPPER_LOW = createArmPose([34, -14], [40, 0], { hand: [95, 5], palmDeg: 90 });
-const FLAPPER_HIGH = createArmPose([30, 26], [-160, 30], { palmDeg: 70 });
+const FLAPPER_LOW = createArmPose([30, -18], [32, -6], { hand: [90, 0], palmDeg: 60 });
+const FLAPPER_HIGH = createArmPose([52, 22], [168, 20], { hand: [130, 16], palmDeg: 60 });
 const WIPER_OUT = createArmPose([52, 12], [128, 16], { palmDeg: 45 });
 const WIPER_IN = createArmPose([34, 28], [-148, 26], { palmDeg: 110 });
-const ON_OWN_KNEE = createArmPose([20, 44], [20, 52], { palmDeg: 80 });
-const OVER_CLOSED_KNEES = createArmPose([-2, 44], [-14, 54], { hand: [-4, 50], palmDeg: 80 });
+const ON_OWN_KNEE = createArmPose([26, 44], [16, 54], { palmDeg: 80 });
+const CROSSED_UNDER = createArmPose([-14, 50], [-52, 50], { palmDeg: 70 });
+const CROSSED_OVER = createArmPose([-20, 62], [-66, 56], { palmDeg: 70 });
 
 /** The standing heel swivels out between counts and in on each count. */
 const HEEL_IN: Partial<FootPose> = { heelDeg: 12, turnoutDeg: 32 };
@@ -79,9 +80,9 @@ function createCharleston(forwardFoot: FootPlacement): Move {
 export const CHARLESTON_BASIC = createCharleston({ x: -0.06, z: 0.4, heelDeg: 30, turnoutDeg: 30 });
 
 export const CHARLESTON_KICK = createCharleston({
-    x: -0.36,
-    z: 0.66,
-    lift: 0.36,
+    x: -0.46,
+    z: 0.76,
+    lift: 0.42,
     heelDeg: 5,
     turnoutDeg: 25,
 });
@@ -100,7 +101,7 @@ export const HEEL_FLICKS = alternateSides({
     ],
 });
 
-/** The knees open and close in a crouch, with the hands following them. */
+/** The knees open and close in a crouch, and the hands cross as they close. */
 export const BEES_KNEES: Move = {
     beatCount: 2,
     keyframes: [
@@ -108,15 +109,16 @@ export const BEES_KNEES: Move = {
             beat: 0,
             leftFoot: { x: NARROW, heelDeg: 16, turnoutDeg: 24, kneeDeg: 24 },
             rightFoot: { x: -NARROW, heelDeg: 16, turnoutDeg: 24, kneeDeg: 24 },
-            torso: { y: -0.17, z: -0.1, leanDeg: 30 },
+            torso: { y: -0.22, z: -0.16, leanDeg: 50 },
             ...poseBothArms(ON_OWN_KNEE),
         },
         {
             beat: 1,
             leftFoot: { x: NARROW, heelDeg: 10, turnoutDeg: -4 },
             rightFoot: { x: -NARROW, heelDeg: 10, turnoutDeg: -4 },
-            torso: { y: -0.12, z: -0.1, leanDeg: 28 },
-            ...poseBothArms(OVER_CLOSED_KNEES),
+            torso: { y: -0.19, z: -0.17, leanDeg: 52 },
+            leftArm: CROSSED_OVER,
+            rightArm: CROSSED_UNDER,
         },
     ],
 };

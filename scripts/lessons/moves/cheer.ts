@@ -15,7 +15,7 @@ import {
 } from './arm-poses';
 import { DIP, FEET_TOGETHER, KNEE_UP, NARROW, ON_BALL, ON_LEFT, ON_TIPTOE, WIDE } from './stances';
 
-const MOTION_TIMING = { transitionBeats: 0.75 };
+const MOTION_TIMING = { transitionBeats: 0.8 };
 const LOW_ACROSS = createArmPose([-22, 44], [-48, 26], { palmDeg: 60 });
 
 export const V_AND_T_MOTIONS = createArmMove(
@@ -23,19 +23,10 @@ export const V_AND_T_MOTIONS = createArmMove(
     MOTION_TIMING,
 );
 
-/** Punch, L, bow and arrow, clasp. */
+/** Punch, broken T, L, clasp. */
 export const L_MOTIONS = alternateSides(
-    createArmMove([[OVERHEAD, ON_HIP], [OVERHEAD, SIDE], [BROKEN_T, SIDE], CLAP], MOTION_TIMING),
+    createArmMove([[OVERHEAD, ON_HIP], BROKEN_T, [OVERHEAD, SIDE], CLAP], MOTION_TIMING),
 );
-
-/** Feet apart and still, with a dip that accents every other count. */
-export const POWER_STANCE: Move = {
-    beatCount: 2,
-    keyframes: [
-        { beat: 0, leftFoot: { x: WIDE }, torso: { ...DIP, x: 0.05, y: -0.09 } },
-        { beat: 1, rightFoot: { x: -WIDE }, torso: {} },
-    ],
-};
 
 /** A lunge with the arms in a K, then the opposite diagonal. */
 export const K_LUNGES = alternateSides(
@@ -58,7 +49,7 @@ export const K_LUNGES = alternateSides(
                 torso: { x: 0.07, y: -0.03 },
                 ...poseBothArms(BROKEN_T),
             },
-            { beat: 3, torso: { ...ON_LEFT, x: 0.08 }, leftArm: LOW_V, rightArm: HIGH_V },
+            { beat: 3, torso: { ...ON_LEFT, x: 0.14 }, leftArm: LOW_V, rightArm: HIGH_V },
         ],
     }),
 );
@@ -67,7 +58,7 @@ export const K_LUNGES = alternateSides(
 export const LIBERTY_AND_KICK: Move = {
     beatCount: 4,
     keyframes: [
-        { beat: 0, leftFoot: { x: NARROW }, torso: DIP, ...poseBothArms(CLAP) },
+        { beat: 0, leftFoot: { x: NARROW }, torso: { ...DIP, x: -0.02 }, ...poseBothArms(CLAP) },
         {
             beat: 1,
             rightFoot: { ...KNEE_UP, x: -0.08, lift: 0.4 },
@@ -78,15 +69,15 @@ export const LIBERTY_AND_KICK: Move = {
         {
             beat: 2.55,
             transitionBeats: 0.75,
-            leftFoot: { x: 0.5, z: 0.32, lift: 0.26, heelDeg: 25, turnoutDeg: 25 },
+            leftFoot: { x: 0.52, z: 0.42, lift: 0.26, heelDeg: 25, turnoutDeg: 25 },
         },
         {
             beat: 3,
-            leftFoot: { x: 0.76, z: 0.5, lift: 0.72, heelDeg: -10, turnoutDeg: 50 },
+            leftFoot: { x: 0.7, z: 0.66, lift: 0.86, heelDeg: -10, turnoutDeg: 50 },
             torso: { x: -0.07, hipRollDeg: 12, leanDeg: -6 },
-            ...poseBothArms(SIDE),
+            ...poseBothArms(OVERHEAD),
         },
-        { beat: 3.5, leftFoot: { x: 0.5, z: 0.32, lift: 0.26, heelDeg: 25, turnoutDeg: 25 } },
+        { beat: 3.5, leftFoot: { x: 0.52, z: 0.42, lift: 0.26, heelDeg: 25, turnoutDeg: 25 } },
     ],
 };
 

@@ -49,15 +49,16 @@ export const DISCO_POINT: Move = {
     ],
 };
 
-/** Two pumps to the high corner with each arm. */
-export const DOUBLE_POINTS = alternateSides(
+/** Three pumps to the high corner with the right arm, then one with both arms. */
+export const SKY_POINTS = concatMoves(
     repeatMove(
         createArmMove([
-            [HALF_POINT, ON_HIP],
-            [HIGH_V, ON_HIP],
+            [ON_HIP, HALF_POINT],
+            [ON_HIP, HIGH_V],
         ]),
-        2,
+        3,
     ),
+    createArmMove([HALF_POINT, HIGH_V]),
 );
 
 /** The forearms circle each other once. */

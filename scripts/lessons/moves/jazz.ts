@@ -13,7 +13,7 @@ import {
     TOE_POINT,
 } from './stances';
 
-const LONG_SIDE = createArmPose([80, 12], [86, 22], { palmDeg: 80 });
+const LONG_SIDE = createArmPose([72, 12], [88, 30], { palmDeg: 80 });
 
 /** Cross, back, side, forwards. */
 export const JAZZ_SQUARE: Move = {
@@ -44,8 +44,8 @@ export const JAZZ_SQUARE: Move = {
         },
         {
             beat: 2,
-            leftFoot: { x: 0.3, z: -0.14 },
-            torso: { ...ON_LEFT, x: 0.08, y: -0.06, z: -0.11 },
+            leftFoot: { x: 0.22, z: -0.1 },
+            torso: { ...ON_LEFT, x: 0.02, y: -0.06, z: -0.11 },
         },
         { beat: 3, rightFoot: { x: -NARROW }, torso: { ...OVER_RIGHT, z: -0.03 } },
     ],
@@ -57,11 +57,11 @@ export const JAZZ_SQUARE_ARMS = createArmMove([BROKEN_T, LOW_V, HIGH_V, JAZZ_HAN
 export const STEP_AND_POINT = alternateSides({
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: NARROW, turnoutDeg: 26 }, torso: { x: 0.01 } },
+        { beat: 0, leftFoot: { x: NARROW, turnoutDeg: 26 }, torso: { x: 0.01, y: -0.02 } },
         {
             beat: 1,
-            rightFoot: { ...TOE_POINT, x: -0.62 },
-            torso: { x: 0.05, y: -0.09, hipRollDeg: -4, chestRollDeg: -6, headYawDeg: -18 },
+            rightFoot: { ...TOE_POINT, x: -0.54 },
+            torso: { x: 0.05, y: -0.07, hipRollDeg: -4, chestRollDeg: -6, headYawDeg: -18 },
         },
     ],
 });
@@ -74,7 +74,7 @@ export const KICK_BALL_CHANGE = setTransitionBeats(0.75, {
     keyframes: [
         {
             beat: 0,
-            leftFoot: { x: 0.56, z: 0.5, lift: 0.34, heelDeg: 25, turnoutDeg: 40 },
+            leftFoot: { x: 0.66, z: 0.5, lift: 0.36, heelDeg: 25, turnoutDeg: 40 },
             torso: { x: -0.08, y: -0.02, hipRollDeg: 6, leanDeg: -3 },
         },
         { beat: 0.6, leftFoot: { ...ON_BALL, x: 0.16, z: -0.16 }, torso: { y: 0.01, z: -0.04 } },

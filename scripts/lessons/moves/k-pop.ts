@@ -8,9 +8,9 @@ import {
     GOALPOST,
     HIGH_V,
     JAZZ_HAND,
-    LOW_OPEN,
     LOW_V,
     ON_HIP,
+    OPEN,
     SCARECROW,
     SIDE,
     SWING_IN,
@@ -41,7 +41,7 @@ const CROSS_OUTER = createContactPose({
 });
 const SALUTE = createArmPose([92, 26], [-140, 14], { hand: [-120, 4], palmDeg: 120 });
 
-const HIT_BEATS = 0.75;
+const HIT_BEATS = 0.8;
 
 /** Cross, open, then a diagonal to each side. */
 export const CROSS_AND_SLASH = setTransitionBeats(HIT_BEATS, {
@@ -51,8 +51,8 @@ export const CROSS_AND_SLASH = setTransitionBeats(HIT_BEATS, {
             beat: 0,
             leftFoot: { x: WIDE },
             torso: { ...DIP, x: 0.1, headPitchDeg: 12 },
-            leftArm: CROSS_INNER,
-            rightArm: CROSS_OUTER,
+            leftArm: CROSS_OUTER,
+            rightArm: CROSS_INNER,
         },
         {
             beat: 1,
@@ -126,6 +126,7 @@ export const KNEE_TWISTS_AND_ROLL = setTransitionBeats(HIT_BEATS, {
         },
         {
             beat: 2,
+            transitionBeats: 1,
             rightFoot: { x: -WIDE },
             torso: { z: -0.04, leanDeg: 12, chestPitchDeg: -24 },
             ...poseBothArms(CROWN),
@@ -138,7 +139,7 @@ export const KNEE_TWISTS_AND_ROLL = setTransitionBeats(HIT_BEATS, {
         {
             beat: 3,
             torso: { y: -0.2, z: -0.08, leanDeg: 12, chestPitchDeg: 10 },
-            ...poseBothArms(LOW_OPEN),
+            ...poseBothArms(OPEN),
         },
     ],
 });
@@ -168,6 +169,6 @@ export const SYNCOPATED_PUNCHES = alternateSides(
             beatsPerPose: 0.5,
             beatCount: 2,
         }),
-        createArmMove([BROKEN_T, [SIDE, SALUTE]], { transitionBeats: HIT_BEATS }),
+        createArmMove([BROKEN_T, [LOW_V, SALUTE]], { transitionBeats: HIT_BEATS }),
     ),
 );

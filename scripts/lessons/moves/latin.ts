@@ -5,20 +5,30 @@ import {
     type FootPlacement,
     type Keyframe,
     mirrorMove,
+    mirrorPosture,
     type Move,
     type Posture,
 } from '../rig/move';
 import { createArmMove } from './arm-move';
 import { BESIDE_HEAD, HIGH_V, LOW_OPEN, ON_HIP, OPEN, SIDE } from './arm-poses';
-import { NARROW, ON_BALL, ON_LEFT, ON_RIGHT, OVER_LEFT, OVER_RIGHT } from './stances';
+import { NARROW, ON_BALL, OVER_LEFT, OVER_RIGHT } from './stances';
 
-const FRAME = createArmPose([42, 8], [-95, 52], { palmDeg: 70 });
-const FRAME_FORWARDS = createArmPose([28, 26], [-118, 38], { palmDeg: 60 });
-const FRAME_BACK = createArmPose([52, -16], [-30, 52], { palmDeg: 70 });
-const EXTENDED = createArmPose([66, 8], [86, 26], { hand: [70, 20], palmDeg: 90 });
+const FRAME = createArmPose([52, 6], [-104, 44], { palmDeg: 45 });
+const FRAME_FORWARDS = createArmPose([34, 24], [-138, 32], { palmDeg: 20 });
+const FRAME_BACK = createArmPose([66, -12], [-22, 40], { palmDeg: 60 });
+const EXTENDED = createArmPose([60, 8], [86, 30], { hand: [70, 20], palmDeg: 45 });
 const HAIR_COMB = createArmPose([152, 14], [-118, 6], { palmDeg: 10 });
 
 const QUICK_STEP_BEATS = 0.7;
+
+/** Cuban motion: the hip settles out and back over the straight leg, against the ribcage. */
+const LEFT_HIP_SETTLED: Posture = {
+    hipRollDeg: 15,
+    hipYawDeg: 16,
+    chestRollDeg: -8,
+    chestYawDeg: -10,
+};
+const RIGHT_HIP_SETTLED = mirrorPosture(LEFT_HIP_SETTLED);
 
 /** Break, replace, close, hold: the quick-quick-slow bar of salsa, led by the left foot. */
 function createSalsaBar(breakFoot: FootPlacement, breakPosture: Posture): Move {
@@ -27,14 +37,14 @@ function createSalsaBar(breakFoot: FootPlacement, breakPosture: Posture): Move {
         keyframes: [
             { beat: 0, leftFoot: breakFoot, torso: breakPosture },
             { beat: 0.3, rightFoot: { ...ON_BALL, x: -NARROW } },
-            { beat: 1, rightFoot: { x: -NARROW } },
-            { beat: 1.15, torso: { ...ON_RIGHT, x: -0.06 } },
+            { beat: 1, leftFoot: { ...breakFoot, ...ON_BALL }, rightFoot: { x: -NARROW } },
+            { beat: 1.15, torso: { ...RIGHT_HIP_SETTLED, x: -0.09 } },
             { beat: 2, leftFoot: { x: NARROW } },
             {
                 beat: 2.7,
                 transitionBeats: 1.2,
                 rightFoot: { ...ON_BALL, x: -NARROW },
-                torso: { ...ON_LEFT, x: 0.08 },
+                torso: { ...LEFT_HIP_SETTLED, x: 0.11 },
             },
         ],
     };
@@ -43,18 +53,21 @@ function createSalsaBar(breakFoot: FootPlacement, breakPosture: Posture): Move {
 export const SALSA_BASIC = concatMoves(
     createSalsaBar(
         { x: 0.1, z: 0.36, turnoutDeg: 22 },
-        { ...ON_LEFT, x: 0.05, z: 0.2, hipYawDeg: -6, chestYawDeg: 10 },
+        { ...LEFT_HIP_SETTLED, x: 0.05, z: 0.2, hipYawDeg: -6, chestYawDeg: 10 },
     ),
     mirrorMove(
         createSalsaBar(
             { x: 0.12, z: -0.36, heelDeg: 16 },
-            { ...ON_LEFT, x: 0.05, z: -0.18, hipYawDeg: 16 },
+            { ...LEFT_HIP_SETTLED, x: 0.05, z: -0.18, hipYawDeg: 16 },
         ),
     ),
 );
 
 export const SALSA_SIDE_BASIC = alternateSides(
-    createSalsaBar({ x: 0.42, turnoutDeg: 22 }, { ...ON_LEFT, x: 0.17, y: -0.04, chestRollDeg: 2 }),
+    createSalsaBar(
+        { x: 0.42, turnoutDeg: 22 },
+        { ...LEFT_HIP_SETTLED, x: 0.17, y: -0.04, chestRollDeg: 2 },
+    ),
 );
 
 /** The break goes behind the standing foot and opens the body to that side. */
@@ -91,7 +104,7 @@ function createChaChaBar(rockKeyframes: Keyframe[]): Move {
                 beat: 0,
                 transitionBeats: QUICK_STEP_BEATS,
                 leftFoot: { x: 0.32, turnoutDeg: 24 },
-                torso: { ...ON_LEFT, x: 0.17 },
+                torso: { ...LEFT_HIP_SETTLED, x: 0.17 },
             },
             ...rockKeyframes,
             {
@@ -99,7 +112,11 @@ function createChaChaBar(rockKeyframes: Keyframe[]): Move {
                 transitionBeats: QUICK_STEP_BEATS,
                 leftFoot: { x: 0.32, heelDeg: 32, turnoutDeg: 30 },
             },
-            { beat: 2, leftFoot: { x: 0.32, turnoutDeg: 24 }, torso: { ...ON_LEFT, x: 0.23 } },
+            {
+                beat: 2,
+                leftFoot: { x: 0.32, turnoutDeg: 24 },
+                torso: { ...LEFT_HIP_SETTLED, x: 0.23 },
+            },
             { beat: 3, rightFoot: { x: -NARROW }, torso: { ...OVER_RIGHT, x: 0.03, y: -0.05 } },
             {
                 beat: 3.5,
@@ -115,7 +132,7 @@ const BACK_ROCK_BAR = createChaChaBar([
     {
         beat: 1,
         rightFoot: { x: 0.08, z: -0.32, heelDeg: 18, turnoutDeg: 30 },
-        torso: { ...ON_RIGHT, x: 0.16, z: -0.16, hipYawDeg: -16, chestYawDeg: 0 },
+        torso: { ...RIGHT_HIP_SETTLED, x: 0.16, z: -0.16, hipYawDeg: -16, chestYawDeg: 0 },
     },
 ]);
 
@@ -123,7 +140,7 @@ const FORWARD_ROCK_BAR = createChaChaBar([
     {
         beat: 1,
         rightFoot: { x: 0.08, z: 0.32 },
-        torso: { ...ON_RIGHT, x: 0.15, z: 0.17, hipYawDeg: 10 },
+        torso: { ...RIGHT_HIP_SETTLED, x: 0.15, z: 0.17, hipYawDeg: 10 },
     },
 ]);
 

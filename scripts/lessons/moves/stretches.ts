@@ -2,7 +2,7 @@ import { createArmPose } from '../rig/arm-pose';
 import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 import { poseBothArms } from './arm-move';
 import { GOALPOST, HIGH_V, LOW_OPEN, ON_HIP, OVERHEAD, SIDE, SIDE_PALM_UP } from './arm-poses';
-import { TOE_POINT, WIDE } from './stances';
+import { WIDE } from './stances';
 
 const STRETCH_BEATS = 2;
 const ARCHED_OVERHEAD = createArmPose([166, 10], [-152, 8], { palmDeg: 20 });
@@ -57,16 +57,14 @@ export const LUNGE_AND_REACH = alternateSides(
         keyframes: [
             {
                 beat: 1.6,
-                rightFoot: { ...TOE_POINT, x: -WIDE },
-                torso: { x: 0.13, y: -0.08, hipRollDeg: -8, chestRollDeg: -22, headRollDeg: -6 },
+                torso: { x: 0.15, y: -0.09, hipRollDeg: -8, chestRollDeg: -22, headRollDeg: -6 },
                 leftArm: ON_HIP,
                 rightArm: OVERHEAD,
             },
             {
                 beat: 3.8,
                 transitionBeats: 1.3,
-                rightFoot: { x: -WIDE },
-                torso: { y: -0.08 },
+                torso: { y: -0.03 },
                 rightArm: ON_HIP,
             },
         ],

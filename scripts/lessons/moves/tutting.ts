@@ -5,26 +5,26 @@ import { BROKEN_T, OVERHEAD_CLAP, PRAYER, SIDE } from './arm-poses';
 import { WIDE } from './stances';
 
 // Each name gives the direction of the forearm, then of the hand. The upper arm is horizontal.
-export const UP_OUT = createArmPose([90, 8], [180, 6], { hand: [90, 4], palmDeg: 90 });
-export const UP_IN = createArmPose([90, 8], [180, 6], { hand: [-90, 4], palmDeg: 90 });
+export const UP_OUT = createArmPose([90, 8], [180, 6], { hand: [90, 4], palmDeg: 62 });
+export const UP_IN = createArmPose([90, 8], [180, 6], { hand: [-90, 4], palmDeg: 62 });
 const UP_UP = createArmPose([90, 8], [180, 6], { palmDeg: 90 });
-const DOWN_OUT = createArmPose([90, 6], [0, 8], { hand: [90, 4], palmDeg: 90 });
-const DOWN_IN = createArmPose([90, 6], [0, 8], { hand: [-90, 4], palmDeg: 90 });
+const DOWN_OUT = createArmPose([90, 6], [0, 8], { hand: [90, 4], palmDeg: 62 });
+const DOWN_IN = createArmPose([90, 6], [0, 8], { hand: [-90, 4], palmDeg: 62 });
 const OUT_UP = createArmPose([90, 6], [90, 6], { hand: [176, 4], palmDeg: 150 });
 const OUT_DOWN = createArmPose([90, 6], [90, 6], { hand: [4, 4], palmDeg: 20 });
-const IN_UP = createArmPose([88, 20], [-90, 28], { hand: [180, 6], palmDeg: 10 });
+const IN_UP = createArmPose([88, 20], [-94, 30], { hand: [-174, 10], palmDeg: 25 });
 
 const BOX_TOP = createContactPose({
     wrist: [0.03, 1.44, 0.26],
     elbowDirection: [1, 0.15, 0],
     hand: [-90, 0],
-    palmDeg: 90,
+    palmDeg: 62,
 });
 const BOX_BOTTOM = createContactPose({
     wrist: [0.02, 1.17, 0.22],
     elbowDirection: [1, -0.75, 0.2],
     hand: [-90, 0],
-    palmDeg: 90,
+    palmDeg: 62,
 });
 
 const WAVE_WRIST = createArmPose([80, 8], [116, 10], { hand: [44, 6], palmDeg: 70 });
@@ -85,7 +85,7 @@ export const ANGLE_CANON = createArmMove(
         [UP_OUT, UP_IN],
         [UP_UP, UP_OUT],
         OVERHEAD_CLAP,
-        IN_UP,
+        UP_UP,
     ],
     HITS,
 );

@@ -1,12 +1,21 @@
 import { createArmPose } from '../rig/arm-pose';
 import { alternateSides, concatMoves } from '../rig/move';
 import { createArmMove } from './arm-move';
-import { BESIDE_HEAD, CROWN, HIGH_V, LOW_V, ON_HIP, OVERHEAD, SWING_OUT } from './arm-poses';
+import {
+    BESIDE_HEAD,
+    CROWN,
+    HIGH_V,
+    LOW_OPEN,
+    LOW_V,
+    ON_HIP,
+    OVERHEAD,
+    SWING_OUT,
+} from './arm-poses';
 
-const WHIP_IN = createArmPose([84, 20], [-108, 28], { palmDeg: 80 });
+const WHIP_IN = createArmPose([80, 20], [-110, 38], { palmDeg: 55 });
 const WHIP_UP = createArmPose([112, 14], [-170, 6], { palmDeg: 70 });
-const WHIP_OVER = createArmPose([150, 12], [-122, 2], { palmDeg: 50 });
-const WHIP_OUT = createArmPose([86, 14], [92, 22], { palmDeg: 85 });
+const WHIP_OVER = createArmPose([150, 12], [-122, 2], { palmDeg: 85 });
+const WHIP_OUT = createArmPose([86, 14], [96, 30], { palmDeg: 60 });
 const WHIP_DOWN = createArmPose([84, 10], [-4, 22], { palmDeg: 90 });
 const UNDER_CHIN = createArmPose([40, 42], [-128, 18], { hand: [-96, 4], palmDeg: 90 });
 
@@ -17,7 +26,7 @@ export const SINGLE_WAACKS = alternateSides(
     createArmMove(
         [WHIP_IN, WHIP_UP, WHIP_OVER, WHIP_UP, WHIP_IN, WHIP_UP, HIGH_V].map((pose) => [
             pose,
-            ON_HIP,
+            LOW_OPEN,
         ]),
         { ...HALF_BEATS, beatCount: 4 },
     ),

@@ -1,11 +1,5 @@
 import { createArmPose } from '../rig/arm-pose';
-import {
-    type FootPlacement,
-    type KeyPose,
-    type Move,
-    type Posture,
-    setTransitionBeats,
-} from '../rig/move';
+import { type FootPlacement, type KeyPose, type Posture, setTransitionBeats } from '../rig/move';
 import { poseBothArms } from './arm-move';
 import {
     GOALPOST,
@@ -16,15 +10,16 @@ import {
     SIDE,
     SIDE_PALM_UP,
 } from './arm-poses';
+import { createBreathingCountIn } from './count-ins';
 import { NARROW } from './stances';
 
 /** Distance of each foot from the centre line in the wide standing poses. */
 const STRADDLE = 0.6;
 const FLOW_BEATS = 2.4;
 
-const ON_BACK_LEG = createArmPose([14, 12], [12, 14]);
+const ON_BACK_LEG = createArmPose([30, 12], [34, 14]);
 const ON_FRONT_THIGH = createArmPose([46, 18], [-30, 42]);
-const OVER_EAR = createArmPose([172, 12], [-172, 10]);
+const OVER_EAR = createArmPose([172, 12], [-172, 10], { palmDeg: 45 });
 
 /** The arms sweep up through the sides, and the joined palms come down to the chest. */
 export const UPWARD_SALUTE = setTransitionBeats(FLOW_BEATS, {
@@ -83,18 +78,18 @@ const STAR_STANCE: KeyPose = {
     torso: { y: -0.11 },
 };
 
-/** Steps wide into star pose, then sinks into goddess pose. */
-export const STAR_AND_GODDESS: Move = {
+export const STRADDLE_COUNT_IN = createBreathingCountIn({
+    ...STAR_STANCE,
+    ...poseBothArms(PRAYER),
+});
+
+export const STAR_AND_GODDESS = setTransitionBeats(2, {
     beatCount: 8,
     keyframes: [
-        { beat: 0, torso: { x: -0.06, y: -0.02 }, ...poseBothArms(PRAYER) },
-        { beat: 1, leftFoot: STAR_STANCE.leftFoot, torso: { x: 0.26, y: -0.1 } },
-        { beat: 1.4, torso: { x: 0.32, y: -0.11 }, ...poseBothArms(PRAYER) },
-        { beat: 2, rightFoot: STAR_STANCE.rightFoot },
-        { beat: 3, transitionBeats: 1.6, torso: STAR_STANCE.torso, ...poseBothArms(HIGH_V) },
-        { beat: 6, transitionBeats: 2, torso: { y: -0.32, z: -0.02 }, ...poseBothArms(GOALPOST) },
+        { beat: 2, ...poseBothArms(HIGH_V) },
+        { beat: 6, torso: { y: -0.29, z: -0.02 }, ...poseBothArms(GOALPOST) },
     ],
-};
+});
 
 const WARRIOR_LUNGE: Posture = { x: 0.05, y: -0.21, hipYawDeg: 12 };
 

@@ -107,19 +107,20 @@ export function createContactPose({
     return { ...createPoseFromDirections(upperArm, forearm, handOptions), contactWeight: 1 };
 }
 
-export function createHandOnHipPose(wrist: Vector3): ArmPose {
+/** `mapPelvisPoint` moves a bind-pose point on the pelvis to its position in chest space. */
+export function createHandOnHipPose(mapPelvisPoint: (bindPoint: Vector3) => Vector3): ArmPose {
+    const wrist = mapPelvisPoint(new Vector3(0.215, 1.1, 0.005));
+    const fingertip = mapPelvisPoint(new Vector3(0.104, 1.041, 0.1));
+    const handSwing = convertDirectionToSwing(fingertip.sub(wrist));
     const pose = createContactPose({
         wrist: wrist.toArray(),
         elbowDirection: [1, 0, -0.25],
-        hand: [-62, 38],
         palmDeg: 30,
     });
 
-    return { ...pose, hipWeight: 1 };
+    return { ...pose, handOutDeg: handSwing.x, handUpDeg: handSwing.y, hipWeight: 1 };
 }
 
-export const WRIST_ON_HIP_POSITION = new Vector3(0.215, 1.1, 0.005);
+export const ON_HIP = createHandOnHipPose((bindPoint) => bindPoint);
 
-export const ON_HIP = createHandOnHipPose(WRIST_ON_HIP_POSITION);
-
-export const RELAXED = createArmPose([14, 2], [11, 16]);
+export const RELAXED = createArmPose([14, 2], [11, 16], { palmDeg: 25 });

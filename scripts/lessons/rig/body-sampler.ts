@@ -20,6 +20,15 @@ const BOUNCE_DELAY_BEATS = { pelvis: 0.08, chest: 0.18, head: 0.26 };
 const CHEST_NOD_DEG_PER_METRE = 125;
 const HEAD_NOD_DEG_PER_METRE = 165;
 
+/** Keeps a held pose from looking frozen. */
+const BREATH_PERIOD_BEATS = 4;
+const BREATH_PITCH_DEG = 2.5;
+
+/** 1 at every whole `phase` and 0 halfway between. */
+function computePulse(phase: number): number {
+    return (1 + Math.cos(2 * Math.PI * phase)) / 2;
+}
+
 function sampleTrack<Channel extends string>(
     track: Track<Channel>,
     beat: number,
@@ -32,10 +41,11 @@ function sampleTorso(track: Track<keyof TorsoPose>, beat: number): TorsoPose {
     const torso = sampleTrack(track, beat);
     const chestBeat = beat - CHEST_DELAY_BEATS;
     const headBeat = beat - HEAD_DELAY_BEATS;
+    const breathDeg = BREATH_PITCH_DEG * computePulse(beat / BREATH_PERIOD_BEATS);
 
     return {
         ...torso,
-        chestPitchDeg: sampleSpring(track.chestPitchDeg, chestBeat),
+        chestPitchDeg: sampleSpring(track.chestPitchDeg, chestBeat) - breathDeg,
         chestRollDeg: sampleSpring(track.chestRollDeg, chestBeat),
         chestYawDeg: sampleSpring(track.chestYawDeg, chestBeat),
         headPitchDeg: torso.headPitchDeg + HEAD_LEAN_RATIO * sampleSpring(track.leanDeg, headBeat),
@@ -61,11 +71,6 @@ function sampleArm(track: Track<keyof ArmPose>, beat: number): ArmPose {
     return blendPoses(springPose, keyedPose, keyedPose.contactWeight);
 }
 
-/** 1 on every beat and 0 halfway between beats. */
-function computePulse(beat: number): number {
-    return (1 + Math.cos(2 * Math.PI * beat)) / 2;
-}
-
 function addBounce(torso: TorsoPose, beat: number, depth: number): TorsoPose {
     const chestNod = depth * (computePulse(beat - BOUNCE_DELAY_BEATS.chest) - 1);
     const headNod = depth * (computePulse(beat - BOUNCE_DELAY_BEATS.head) - 0.5);
@@ -78,7 +83,7 @@ function addBounce(torso: TorsoPose, beat: number, depth: number): TorsoPose {
     };
 }
 
-/** Interpolates the routine and adds its secondary motion: springs, and a bounce on each beat. */
+/** Interpolates the routine and adds its secondary motion: springs, breathing and the bounce. */
 export function createBodySampler({
     routine,
     bounceDepth,

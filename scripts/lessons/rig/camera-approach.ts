@@ -5,6 +5,8 @@ import { type Keyframe, mirrorKeyframe, type Move } from './move';
 const STEP_COUNT = 7;
 const STEP_DURATION_MS = 540;
 const STEP_LENGTH = 0.52;
+/** Above 1, the trailing heel rises before the leading foot lands. */
+const TRANSITION_STEP_RATIO = 1.3;
 const FOOT_X = 0.1;
 const SWUNG_FORWARDS = createArmPose([14, 16], [8, 38]);
 const SWUNG_BACK = createArmPose([14, -16], [12, 0]);
@@ -46,7 +48,7 @@ export function appendCameraApproach(routine: Move, startBeat: number, tempoBpm:
             ...routine.keyframes.filter(({ beat }) => beat <= startBeat),
             ...[...steps, closingStep].map((step) => ({
                 ...step,
-                transitionBeats: stepBeats * 1.3,
+                transitionBeats: stepBeats * TRANSITION_STEP_RATIO,
             })),
         ],
     };

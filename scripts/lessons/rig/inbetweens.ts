@@ -8,7 +8,9 @@ const STEP_LIFT = 0.045;
 
 const MAX_LOW_ARM_ELEVATION_DEG = 75;
 const MIN_HIGH_ARM_ELEVATION_DEG = 125;
-const FOLDED_ARM = createArmPose([76, 22], [-176, 46]);
+const MIN_RAISED_FOREARM_DEG = 20;
+const FOLDED_ARM = createArmPose([64, 20], [165, 60], { palmDeg: 40 });
+const FOLD_WEIGHT = 0.7;
 
 export interface PoseKey<Pose> {
     beat: number;
@@ -52,15 +54,17 @@ export function createElbowFoldKeys(
     end: PoseKey<ArmPose>,
 ): PoseKey<ArmPose>[] {
     const elevationsDeg = [start.pose, end.pose].map(computeElevationDeg);
+    const isLongSweep =
+        Math.min(...elevationsDeg) < MAX_LOW_ARM_ELEVATION_DEG &&
+        Math.max(...elevationsDeg) > MIN_HIGH_ARM_ELEVATION_DEG;
+    const isForearmRaised =
+        Math.min(start.pose.forearmUpDeg, end.pose.forearmUpDeg) > MIN_RAISED_FOREARM_DEG;
 
-    if (
-        Math.min(...elevationsDeg) > MAX_LOW_ARM_ELEVATION_DEG ||
-        Math.max(...elevationsDeg) < MIN_HIGH_ARM_ELEVATION_DEG
-    ) {
+    if (!isLongSweep || isForearmRaised) {
         return [];
     }
 
-    const palmDeg = (start.pose.palmDeg + end.pose.palmDeg) / 2;
+    const pose = blendPoses(blendPoses(start.pose, end.pose, 0.5), FOLDED_ARM, FOLD_WEIGHT);
 
-    return [{ beat: (start.beat + end.beat) / 2, pose: { ...FOLDED_ARM, palmDeg } }];
+    return [{ beat: (start.beat + end.beat) / 2, pose }];
 }

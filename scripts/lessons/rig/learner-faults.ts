@@ -6,7 +6,7 @@ import type { Side } from './skeleton';
 
 /** Incommensurate, so that the drift does not repeat within a recording. */
 const DRIFT_PERIODS_MS = [7300, 3100];
-const DROPPED_ARM_AMPLITUDE = 0.25;
+const DROPPED_ARM_AMPLITUDE = 0.18;
 const DROPPED_ARM_FADE_MS = 400;
 /** Amplitude scales only the elevation above this, which keeps a lowered arm out of the torso. */
 const MIN_SCALED_ELEVATION_DEG = 30;

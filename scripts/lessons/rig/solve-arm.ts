@@ -6,7 +6,6 @@ import {
     createHandOnHipPose,
     FORWARD,
     ON_HIP,
-    WRIST_ON_HIP_POSITION,
 } from './arm-pose';
 import { BIND_ARM_ABDUCTION_DEG, BIND_POSITIONS } from './bind-pose';
 import { type ArmPose, mapChannels } from './body-pose';
@@ -25,12 +24,13 @@ type ArmParents = Record<'pelvis' | 'chest', BoneTransform>;
 /** Corrects `pose` for the rotation of the pelvis relative to the chest, by its `hipWeight`. */
 function attachToHip(side: Side, pose: ArmPose, { pelvis, chest }: ArmParents): ArmPose {
     const reflection = { x: SIDE_SIGNS[side], y: 1, z: 1 };
-    const bindWrist = WRIST_ON_HIP_POSITION.clone().multiply(reflection);
-    const wristInChestSpace = transformBindPoint(bindWrist, 'pelvis', pelvis)
-        .sub(chest.position)
-        .applyQuaternion(chest.rotation.clone().invert())
-        .add(BIND_POSITIONS.chest);
-    const attachedPose = createHandOnHipPose(wristInChestSpace.multiply(reflection));
+    const attachedPose = createHandOnHipPose((bindPoint) =>
+        transformBindPoint(bindPoint.multiply(reflection), 'pelvis', pelvis)
+            .sub(chest.position)
+            .applyQuaternion(chest.rotation.clone().invert())
+            .add(BIND_POSITIONS.chest)
+            .multiply(reflection),
+    );
 
     return mapChannels(
         pose,

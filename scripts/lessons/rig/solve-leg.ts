@@ -43,6 +43,14 @@ function computeHipPosition(side: Side, pelvis: BoneTransform): Vector3 {
     return transformBindPoint(BIND_POSITIONS[`${side}Thigh`], 'pelvis', pelvis);
 }
 
+/** Tilts upwards as the leg rises towards it, so that it is never parallel to a kicking leg. */
+function computeKneePole(kneeYawDeg: number, hipToAnkle: Vector3): Vector3 {
+    const kneeYaw = MathUtils.degToRad(kneeYawDeg);
+    const pole = new Vector3(Math.sin(kneeYaw), 0, Math.cos(kneeYaw));
+
+    return pole.setY(Math.max(0, pole.dot(hipToAnkle) / hipToAnkle.length()));
+}
+
 function computeSegmentRotation(
     side: Side,
     start: Vector3,
@@ -76,8 +84,7 @@ export function solveLeg(side: Side, pose: FootPose, pelvis: BoneTransform): Leg
     const hipToAnkle = target.position.clone().sub(hip).clampLength(0, MAX_LEG_REACH);
     const ankle = hip.clone().add(hipToAnkle);
 
-    const kneeYaw = MathUtils.degToRad(sign * (pose.turnoutDeg + pose.kneeDeg));
-    const pole = new Vector3(Math.sin(kneeYaw), 0, Math.cos(kneeYaw));
+    const pole = computeKneePole(sign * (pose.turnoutDeg + pose.kneeDeg), hipToAnkle);
     const hingeAxis = pole.clone().cross(hipToAnkle).normalize();
     const knee = solveMiddleJoint({
         root: hip,
