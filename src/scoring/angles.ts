@@ -1,5 +1,6 @@
 import type { Directions } from './directions';
 import { wrapAngle } from './math';
+import type { Task } from './task';
 import type { PartName } from './types';
 
 /** The two angles from which each part is scored, proximal first. */
@@ -30,18 +31,21 @@ function subtractAngles(minuends: Float32Array, subtrahends: Float32Array): Floa
 }
 
 /** The mapping is linear, so differences of directions give differences of angles. */
-export function computeAngles(directions: Directions): Angles {
+export function* computeAngles(directions: Directions): Task<Angles> {
     const { spine, shoulderLine } = directions;
     // With the hips out of view, the arms are measured against the normal of the shoulder line.
-    const torsoAxis = spine.map((angleDeg, index) =>
-        Number.isNaN(angleDeg) ? shoulderLine[index] : angleDeg,
-    );
-
-    return {
+    const torsoAxis = spine.map((angleDeg, index) => (Number.isNaN(angleDeg) ? shoulderLine[index] : angleDeg));
+    const armAngles = {
         leftShoulder: subtractAngles(directions.leftUpperArm, torsoAxis),
         rightShoulder: subtractAngles(directions.rightUpperArm, torsoAxis),
         leftElbow: subtractAngles(directions.leftForearm, directions.leftUpperArm),
         rightElbow: subtractAngles(directions.rightForearm, directions.rightUpperArm),
+    };
+
+    yield;
+
+    return {
+        ...armAngles,
         leftHip: subtractAngles(directions.leftThigh, spine),
         rightHip: subtractAngles(directions.rightThigh, spine),
         leftKnee: subtractAngles(directions.leftShin, directions.leftThigh),

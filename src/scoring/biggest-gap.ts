@@ -1,32 +1,54 @@
 import { SAMPLE_FPS, SAMPLE_INTERVAL_MS } from './pose-track';
+import { isScored } from './score-series';
 
+/** Half of the 1 s window, in frames. */
 const WINDOW_RADIUS = SAMPLE_FPS / 2;
+/** A frame that scores this much less than both of its neighbours is a detector glitch. */
+const MIN_GLITCH_DEPTH = 5;
+/** Averages closer than this differ by rounding only. */
 const TIE_TOLERANCE = 0.01;
 
-export function findWorstTMs(overall: Float32Array): number | null {
-    const averages = overall.map((_, centreIndex) => {
-        let sum = 0;
-        let weightSum = 0;
+/** Catches the glitches that track repair cannot tell from fast movement. */
+function removeGlitches(scores: Float32Array): Float32Array {
+    return scores.map((score, index) => {
+        const previous = scores[index - 1];
+        const next = scores[index + 1];
+        const isSupported = previous < score + MIN_GLITCH_DEPTH || next < score + MIN_GLITCH_DEPTH;
 
-        for (let offset = -WINDOW_RADIUS; offset <= WINDOW_RADIUS; offset++) {
-            const weight = Math.abs(offset) === WINDOW_RADIUS ? 0.5 : 1;
-
-            if (overall[centreIndex + offset] >= 0) {
-                sum += weight * overall[centreIndex + offset];
-                weightSum += weight;
-            }
-        }
-
-        return weightSum >= WINDOW_RADIUS ? sum / weightSum : Infinity;
+        return isSupported || !isScored(score) ? score : Math.min(previous, next);
     });
-    const limit =
-        averages.reduce((lowest, value) => Math.min(lowest, value), Infinity) + TIE_TOLERANCE;
-    const startIndex = averages.findIndex((average) => average < limit);
-    let endIndex = startIndex;
+}
 
-    while (averages[endIndex + 1] < limit) {
-        endIndex++;
+/** Sums each centred window. Its two end frames count half, so that it spans exactly 1 s. */
+function sumWindows(values: Float32Array): Float32Array {
+    let innerSum = values.subarray(0, WINDOW_RADIUS).reduce((sum, value) => sum + value, 0);
+
+    return values.map((_, index) => {
+        const change = (values[index + WINDOW_RADIUS] ?? 0) - (values[index - WINDOW_RADIUS] ?? 0);
+
+        innerSum += change;
+
+        return innerSum - change / 2;
+    });
+}
+
+/**
+ * Returns the centre of the lowest 1 s moving average of `overall`, among windows with at least
+ * half their frames scored. Of a run of equal averages it returns the middle.
+ */
+export function findWorstTMs(overall: Float32Array): number | null {
+    const scores = removeGlitches(overall);
+    const scoreSums = sumWindows(scores.map((score) => score || 0));
+    const averages = sumWindows(scores.map((score) => (isScored(score) ? 1 : 0))).map(
+        (scoredCount, index) => (scoredCount >= WINDOW_RADIUS ? scoreSums[index] / scoredCount : Infinity),
+    );
+    const tieLimit = Math.min(...averages) + TIE_TOLERANCE;
+    const firstIndex = averages.findIndex((average) => average < tieLimit);
+    let lastIndex = firstIndex;
+
+    while (averages[lastIndex + 1] < tieLimit) {
+        lastIndex++;
     }
 
-    return startIndex < 0 ? null : Math.ceil((startIndex + endIndex) / 2) * SAMPLE_INTERVAL_MS;
+    return firstIndex < 0 ? null : Math.ceil((firstIndex + lastIndex) / 2) * SAMPLE_INTERVAL_MS;
 }

@@ -1,9 +1,8 @@
-import { DEGREES_PER_RADIAN, wrapAngle } from './math';
-import { SAMPLE_INTERVAL_MS } from './pose-track';
-import { getOppositeName } from './sides';
-import { buildRecord, type Task } from './task';
+import type { FrameRange } from './frame-range';
+import { DEGREES_PER_RADIAN } from './math';
+import { buildRecord, createRecord } from './records';
+import type { Task } from './task';
 import { computeMidpoints, type Trajectories, type Trajectory } from './trajectories';
-import type { Sync } from './types';
 
 export const SEGMENT_NAMES = [
     'leftUpperArm',
@@ -28,11 +27,8 @@ export type SegmentName = (typeof SEGMENT_NAMES)[number];
  */
 export type Directions = Record<SegmentName, Float32Array>;
 
-function computeDirection(start: Trajectory, end: Trajectory): Float32Array {
-    return start.x.map(
-        (x, index) =>
-            Math.atan2(end.x[index] - x, end.y[index] - start.y[index]) * DEGREES_PER_RADIAN,
-    );
+function computeDirection({ x, y }: Trajectory, { x: endX, y: endY }: Trajectory): Float32Array {
+    return x.map((startX, index) => Math.atan2(endX[index] - startX, endY[index] - y[index]) * DEGREES_PER_RADIAN);
 }
 
 export function* computeDirections(joints: Trajectories): Task<Directions> {
@@ -61,20 +57,6 @@ export function* computeDirections(joints: Trajectories): Task<Directions> {
     };
 }
 
-export function subtractDirections(
-    reference: Directions,
-    mine: Directions,
-    { offsetMs, isMirrored }: Pick<Sync, 'offsetMs' | 'isMirrored'>,
-): Task<Directions> {
-    const lag = Math.round(offsetMs / SAMPLE_INTERVAL_MS);
-    const sign = isMirrored ? -1 : 1;
-
-    return buildRecord(SEGMENT_NAMES, (name) => {
-        const factor = name === 'shoulderLine' ? 2 : 1;
-
-        return reference[isMirrored ? getOppositeName(name) : name].map(
-            (angleDeg, index) =>
-                wrapAngle((mine[name][index + lag] - sign * angleDeg) * factor) / factor,
-        );
-    });
+export function sliceDirections(directions: Directions, { startIndex, endIndex }: FrameRange): Directions {
+    return createRecord(SEGMENT_NAMES, (name) => directions[name].subarray(startIndex, endIndex));
 }

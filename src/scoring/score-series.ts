@@ -1,11 +1,19 @@
-import { clamp } from './math';
-import { getFrameCount, SAMPLE_INTERVAL_MS } from './pose-track';
+import { getFrameRange } from './frame-range';
+import { clamp, computeMean } from './math';
+import { SAMPLE_INTERVAL_MS } from './pose-track';
 import type { Score, Scores, ScoreSeries, TimeRange } from './types';
+
+/** False for the NaN of an unscored frame, and for an index outside the series. */
+export function isScored(value: number): boolean {
+    'worklet';
+
+    return value >= 0;
+}
 
 function roundScore(value: number): Score {
     'worklet';
 
-    return value >= 0 ? Math.round(value) : null;
+    return isScored(value) ? Math.round(value) : null;
 }
 
 function reduceSeries(series: ScoreSeries, reduceValues: (values: Float32Array) => number): Scores {
@@ -32,44 +40,22 @@ export function getScoresAt(series: ScoreSeries, tMs: number): Scores {
     return reduceSeries(series, (values) => values[frameIndex]);
 }
 
-function computeMeanScore(values: Float32Array, frameIndices: number[]): number {
-    const frameCount = frameIndices.length;
-    let sum = 0;
-    let scoredCount = 0;
-
-    for (let index = 0; index < frameCount; index++) {
-        const score = values[frameIndices[index]];
-
-        if (score >= 0) {
-            sum += score;
-            scoredCount++;
-        }
-    }
-
-    return sum / scoredCount;
-}
-
 /** Each mean covers those of `frameIndices` in which that score exists. */
 export function getMeanScores(
     series: ScoreSeries,
     frameIndices: Iterable<number>,
 ): Scores & { scoredFrameCount: number } {
-    const scoredIndices = Array.from(frameIndices).filter((index) => series.overall[index] >= 0);
+    const scoredIndices = [...frameIndices].filter((index) => isScored(series.overall[index]));
+    const scores = reduceSeries(series, (values) =>
+        computeMean(Float32Array.from(scoredIndices, (index) => values[index])),
+    );
 
-    return {
-        ...reduceSeries(series, (values) => computeMeanScore(values, scoredIndices)),
-        scoredFrameCount: scoredIndices.length,
-    };
+    return { ...scores, scoredFrameCount: scoredIndices.length };
 }
 
 /** Returns the means over the frames from `startMs` up to, but excluding, `endMs`. */
-export function getRangeScores(series: ScoreSeries, { startMs, endMs }: TimeRange): Scores {
-    const endIndex = Math.min(getFrameCount(endMs), series.overall.length);
-    const frameIndices: number[] = [];
+export function getRangeScores(series: ScoreSeries, range: TimeRange): Scores {
+    const { startIndex, endIndex } = getFrameRange(range);
 
-    for (let index = getFrameCount(startMs); index < endIndex; index++) {
-        frameIndices.push(index);
-    }
-
-    return reduceSeries(series, (values) => computeMeanScore(values, frameIndices));
+    return reduceSeries(series, (values) => computeMean(values.subarray(startIndex, endIndex)));
 }

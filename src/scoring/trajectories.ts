@@ -1,3 +1,4 @@
+import type { FrameRange } from './frame-range';
 import {
     JOINT_NAMES,
     type JointName,
@@ -5,8 +6,11 @@ import {
     VALUES_PER_FRAME,
     VALUES_PER_JOINT,
 } from './pose-track';
-import { buildRecord, type Task } from './task';
+import { buildRecord } from './records';
+import type { Task } from './task';
 import { isJointVisible } from './visibility';
+
+const TORSO_LENGTH_PER_SHOULDER_WIDTH = 1.5;
 
 /** The position of one point in each frame, in frame heights on both axes; NaN where missing. */
 export interface Trajectory {
@@ -40,9 +44,43 @@ export function extractTrajectories(track: PoseTrack): Task<Trajectories> {
     return buildRecord(JOINT_NAMES, (jointName) => extractTrajectory(track, jointName));
 }
 
+function computeMeans(first: Float32Array, second: Float32Array): Float32Array {
+    return first.map((value, index) => (value + second[index]) / 2);
+}
+
 export function computeMidpoints(first: Trajectory, second: Trajectory): Trajectory {
-    return {
-        x: first.x.map((x, index) => (x + second.x[index]) / 2),
-        y: first.y.map((y, index) => (y + second.y[index]) / 2),
-    };
+    return { x: computeMeans(first.x, second.x), y: computeMeans(first.y, second.y) };
+}
+
+/** Returns how far the point moves between two frames. */
+export function getDisplacement({ x, y }: Trajectory, startIndex: number, endIndex: number): number {
+    return Math.hypot(x[endIndex] - x[startIndex], y[endIndex] - y[startIndex]);
+}
+
+function computeDistances({ x, y }: Trajectory, { x: endX, y: endY }: Trajectory): Float32Array {
+    return x.map((startX, index) => Math.hypot(endX[index] - startX, endY[index] - y[index]));
+}
+
+/**
+ * Returns the torso length of each frame. The shoulder width gives a lower bound, which holds
+ * when the dancer bends towards the camera or the hips are out of view.
+ */
+export function computeTorsoLengths(joints: Trajectories): Float32Array {
+    const { leftShoulder, rightShoulder, leftHip, rightHip } = joints;
+    const spineLengths = computeDistances(
+        computeMidpoints(leftShoulder, rightShoulder),
+        computeMidpoints(leftHip, rightHip),
+    );
+
+    return computeDistances(leftShoulder, rightShoulder).map((shoulderWidth, index) =>
+        Math.max(shoulderWidth * TORSO_LENGTH_PER_SHOULDER_WIDTH, spineLengths[index] || 0),
+    );
+}
+
+/** Marks every joint as missing in `range`. */
+export function clearFrames(joints: Trajectories, { startIndex, endIndex }: FrameRange): void {
+    for (const { x, y } of Object.values(joints)) {
+        x.fill(NaN, startIndex, endIndex);
+        y.fill(NaN, startIndex, endIndex);
+    }
 }

@@ -1,63 +1,90 @@
-import { SEGMENT_NAMES } from '../directions';
-import { wrapAngle } from '../math';
-import { SAMPLE_INTERVAL_MS } from '../pose-track';
+import { type Directions, SEGMENT_NAMES, sliceDirections } from '../directions';
+import { type FrameRange, getFrameRange, getRangeLength } from '../frame-range';
+import { SAMPLE_FPS, SAMPLE_INTERVAL_MS } from '../pose-track';
 import type { PreparedTrack } from '../prepare-track';
-import { getOppositeName } from '../sides';
 import type { Task } from '../task';
 import type { Alignment, TimeRange } from '../types';
+import { type Match, MIN_CONFIDENCE } from './confidence';
+import { isHeldPose, matchHeldPose } from './held-pose';
+import { matchMovement } from './movement-match';
 
-const MAX_DIFFERENCE_DEG = 15;
+/** A section is danced along with the reference, so weaker evidence confirms its offset. */
+const MIN_SECTION_CONFIDENCE = 1.2;
+/** Above what the detector's jitter on two motionless people reaches by chance. */
+const CERTAIN_MOVEMENT_CONFIDENCE = 2 * MIN_CONFIDENCE;
+const REFERENCE_OUT_OF_POSE_FRACTION = 0.03;
+/** The learner has to get into the pose, and may lose it for a moment. */
+const MINE_OUT_OF_POSE_FRACTION = 0.2;
+const SECTION_SEARCH_FRAME_COUNT = 1.5 * SAMPLE_FPS;
 
 export interface AlignmentOptions {
+    /** 0 for a picked video; -(referenceStartMs + cameraLatencyMs) for a recording. */
     expectedOffsetMs: number;
+    /** The part of the reference that a recording covers, if not all of it. */
     section?: TimeRange | null;
 }
 
-export function* findAlignment(
-    reference: PreparedTrack,
-    mine: PreparedTrack,
-    { expectedOffsetMs }: AlignmentOptions,
-): Task<Alignment> {
-    const referenceCount = reference.track.frameCount;
-    const mineCount = mine.track.frameCount;
-    const minOverlap = Math.ceil(Math.min(referenceCount, mineCount) / 2);
-    let best = { offsetMs: expectedOffsetMs, isMirrored: false, isAligned: false, confidence: 0 };
+/** Shrinks `range` until its first and last frames show the dancer. */
+function trimEmptyFrames(directions: Directions, { startIndex, endIndex }: FrameRange): FrameRange {
+    const isEmpty = (index: number): boolean => !SEGMENT_NAMES.some((name) => Number.isFinite(directions[name][index]));
 
-    for (const isMirrored of [false, true]) {
-        for (let lag = minOverlap - referenceCount; lag <= mineCount - minOverlap; lag++) {
-            let sum = 0;
-            let count = 0;
-
-            for (const name of SEGMENT_NAMES) {
-                const values = reference.directions[isMirrored ? getOppositeName(name) : name];
-
-                for (let index = Math.max(0, -lag); index < referenceCount; index += 5) {
-                    const difference = Math.abs(
-                        wrapAngle(
-                            mine.directions[name][index + lag] -
-                                (isMirrored ? -1 : 1) * values[index],
-                        ),
-                    );
-
-                    if (difference >= 0) {
-                        sum += difference;
-                        count++;
-                    }
-                }
-            }
-            const confidence = MAX_DIFFERENCE_DEG - sum / count;
-
-            if (confidence > best.confidence) {
-                best = {
-                    offsetMs: lag * SAMPLE_INTERVAL_MS,
-                    isMirrored,
-                    isAligned: true,
-                    confidence,
-                };
-            }
-            yield;
-        }
+    while (startIndex < endIndex && isEmpty(startIndex)) {
+        startIndex++;
+    }
+    while (startIndex < endIndex && isEmpty(endIndex - 1)) {
+        endIndex--;
     }
 
-    return best;
+    return { startIndex, endIndex };
+}
+
+function getSearchedRange({ directions, track }: PreparedTrack, section?: TimeRange | null): FrameRange {
+    return trimEmptyFrames(directions, getFrameRange(section ?? { startMs: 0, endMs: track.durationMs }));
+}
+
+/** Searches the lags at which at least half of the shorter video overlaps the other. */
+function* searchLags(reference: PreparedTrack, mine: PreparedTrack, { expectedOffsetMs, section }: AlignmentOptions): Task<Match | null> {
+    const referenceRange = getSearchedRange(reference, section);
+    const mineRange = getSearchedRange(mine);
+    const referenceDirections = sliceDirections(reference.directions, referenceRange);
+    const mineDirections = sliceDirections(mine.directions, mineRange);
+    const sliceOffsetMs = (mineRange.startIndex - referenceRange.startIndex) * SAMPLE_INTERVAL_MS;
+    const expectedLag = Math.round((expectedOffsetMs - sliceOffsetMs) / SAMPLE_INTERVAL_MS);
+    const [referenceCount, mineCount] = [referenceRange, mineRange].map(getRangeLength);
+    const minOverlapCount = Math.ceil(Math.min(referenceCount, mineCount) / 2);
+    const radius = section ? SECTION_SEARCH_FRAME_COUNT : Infinity;
+    const lagRange = {
+        minLag: Math.max(minOverlapCount - referenceCount, expectedLag - radius),
+        maxLag: Math.min(mineCount - minOverlapCount, expectedLag + radius),
+    };
+    const match = yield* matchMovement(referenceDirections, mineDirections, lagRange, expectedLag);
+
+    return match && { ...match, offsetMs: match.offsetMs + sliceOffsetMs };
+}
+
+function* findMatch(reference: PreparedTrack, mine: PreparedTrack, options: AlignmentOptions): Task<Match | null> {
+    const movementMatch = yield* searchLags(reference, mine, options);
+
+    if (movementMatch && movementMatch.confidence >= CERTAIN_MOVEMENT_CONFIDENCE) {
+        return movementMatch;
+    }
+
+    const referenceRange = getSearchedRange(reference, options.section);
+    const areBothHeld =
+        (yield* isHeldPose(reference, referenceRange, REFERENCE_OUT_OF_POSE_FRACTION)) &&
+        (yield* isHeldPose(mine, getSearchedRange(mine), MINE_OUT_OF_POSE_FRACTION));
+
+    return areBothHeld ? matchHeldPose(reference.directions, mine.directions, options.expectedOffsetMs) : movementMatch;
+}
+
+/** Finds the offset and mirror state under which the two videos show the same movement or pose. */
+export function* findAlignment(reference: PreparedTrack, mine: PreparedTrack, options: AlignmentOptions): Task<Alignment> {
+    const match = yield* findMatch(reference, mine, options);
+    const minConfidence = options.section ? MIN_SECTION_CONFIDENCE : MIN_CONFIDENCE;
+
+    if (match && match.confidence >= minConfidence) {
+        return { ...match, isAligned: true };
+    }
+
+    return { offsetMs: options.expectedOffsetMs, isMirrored: false, isAligned: false, confidence: match?.confidence ?? 0 };
 }
