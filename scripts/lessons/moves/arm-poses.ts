@@ -8,7 +8,7 @@ export const SIDE = createArmPose([88, 6], [90, 8], { palmDeg: 62 });
 export const SIDE_PALM_UP = createArmPose([88, 8], [95, 10], { palmDeg: -50 });
 export const HIGH_V = createArmPose([140, 8], [144, 10], { palmDeg: 55 });
 export const OVERHEAD = createArmPose([168, 8], [175, 8], { palmDeg: 35 });
-export const ACROSS_LOW = createArmPose([-4, 38], [-38, 30], { palmDeg: 40 });
+export const ACROSS_LOW = createArmPose([-20, 44], [-68, 30], { palmDeg: 20 });
 
 // Bent arms, from low to high.
 export const LOW_OPEN = createArmPose([34, 2], [44, 24], { hand: [58, 22], palmDeg: -30 });

@@ -17,7 +17,7 @@ import { NARROW } from './stances';
 const STRADDLE = 0.6;
 const FLOW_BEATS = 2.4;
 
-const ON_BACK_LEG = createArmPose([30, 12], [34, 14]);
+const ON_BACK_LEG = createArmPose([44, 14], [52, 14]);
 const ON_FRONT_THIGH = createArmPose([46, 18], [-30, 42]);
 const OVER_EAR = createArmPose([172, 12], [-172, 10], { palmDeg: 45 });
 
