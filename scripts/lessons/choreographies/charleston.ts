@@ -10,7 +10,7 @@ import {
     WIPER_HANDS,
 } from '../moves/charleston';
 import { SWAY_COUNT_IN } from '../moves/count-ins';
-import { NARROW, NARROW_FINISH } from '../moves/stances';
+import { NARROW_FINISH, NARROW_X } from '../moves/stances';
 import { defineChoreography } from '../rig/choreography';
 
 export const CHARLESTON_LESSON = defineChoreography({
@@ -31,5 +31,5 @@ export const CHARLESTON_LESSON = defineChoreography({
         [BEES_KNEES],
         [HEEL_FLICKS, WIPER_HANDS],
     ],
-    finalPose: { ...NARROW_FINISH, rightFoot: { x: -NARROW }, ...poseBothArms(JAZZ_HAND) },
+    finalPose: { ...NARROW_FINISH, rightFoot: { x: -NARROW_X }, ...poseBothArms(JAZZ_HAND) },
 });

@@ -3,22 +3,22 @@ import {
     DIP,
     HEEL_DIG,
     KNEE_UP,
-    NARROW,
+    NARROW_X,
     ON_LEFT,
     OVER_LEFT,
     OVER_RIGHT,
     TOE_POINT,
     TOE_TOUCH,
-    WIDE,
+    WIDE_X,
 } from './stances';
 
-// Footwork places the left foot on count 1, then the right, and ends with the left foot free, so
-// that one move can follow another without a linking step.
+// Most footwork places the left foot on count 1, then the right, and ends with the left foot
+// free, so that one move can follow another without a linking step.
 
 export const STEP_TOUCH = alternateSides({
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: WIDE }, torso: { ...DIP, x: 0.04, chestRollDeg: 6 } },
+        { beat: 0, leftFoot: { x: WIDE_X }, torso: { ...DIP, x: 0.04, chestRollDeg: 6 } },
         { beat: 1, rightFoot: { ...TOE_TOUCH, x: 0.05 }, torso: { ...ON_LEFT, x: 0.21 } },
     ],
 });
@@ -27,10 +27,10 @@ export const STEP_TOUCH = alternateSides({
 export const SIDE_TAP = alternateSides({
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: WIDE }, torso: { ...DIP, y: -0.12 } },
+        { beat: 0, leftFoot: { x: WIDE_X }, torso: { ...DIP, y: -0.12 } },
         {
             beat: 1,
-            rightFoot: { ...TOE_POINT, x: -WIDE },
+            rightFoot: { ...TOE_POINT, x: -WIDE_X },
             torso: { ...ON_LEFT, x: 0.16, chestYawDeg: 8 },
         },
     ],
@@ -38,15 +38,15 @@ export const SIDE_TAP = alternateSides({
 
 export const HIP_SWAY = alternateSides({
     beatCount: 1,
-    keyframes: [{ beat: 0, leftFoot: { x: WIDE }, torso: { ...ON_LEFT, x: 0.08, y: -0.04 } }],
+    keyframes: [{ beat: 0, leftFoot: { x: WIDE_X }, torso: { ...ON_LEFT, x: 0.08, y: -0.04 } }],
 });
 
 /** Feet apart and still, with a dip that accents every other count. */
 export const POWER_STANCE: Move = {
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: WIDE }, torso: { ...DIP, x: 0.05, y: -0.09 } },
-        { beat: 1, rightFoot: { x: -WIDE }, torso: {} },
+        { beat: 0, leftFoot: { x: WIDE_X }, torso: { ...DIP, x: 0.05, y: -0.09 } },
+        { beat: 1, rightFoot: { x: -WIDE_X }, torso: {} },
     ],
 };
 
@@ -54,8 +54,8 @@ export const MARCH = alternateSides(
     setTransitionBeats(0.75, {
         beatCount: 1,
         keyframes: [
-            { beat: -0.5, leftFoot: { x: NARROW, z: 0.05, lift: 0.15, heelDeg: 40 } },
-            { beat: 0, leftFoot: { x: NARROW } },
+            { beat: -0.5, leftFoot: { x: NARROW_X, z: 0.05, lift: 0.15, heelDeg: 40 } },
+            { beat: 0, leftFoot: { x: NARROW_X } },
             { beat: 0.4, torso: { ...OVER_LEFT, x: 0.04 } },
         ],
     }),
@@ -64,7 +64,7 @@ export const MARCH = alternateSides(
 export const KNEE_LIFT = alternateSides({
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: NARROW }, torso: { ...DIP, x: 0.01, y: -0.04 } },
+        { beat: 0, leftFoot: { x: NARROW_X }, torso: { ...DIP, x: 0.01, y: -0.04 } },
         {
             beat: 1,
             rightFoot: { ...KNEE_UP, x: -0.1 },
@@ -76,7 +76,7 @@ export const KNEE_LIFT = alternateSides({
 export const HEEL_DIGS = alternateSides({
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: NARROW }, torso: { x: 0.01 } },
+        { beat: 0, leftFoot: { x: NARROW_X }, torso: { x: 0.01 } },
         {
             beat: 1,
             rightFoot: { ...HEEL_DIG, x: -0.4 },
@@ -99,8 +99,8 @@ export const V_STEP: Move = {
             rightFoot: { x: -0.33, z: 0.28, turnoutDeg: 26 },
             torso: { ...OVER_RIGHT, x: -0.04, y: -0.13, z: 0.24, leanDeg: 8 },
         },
-        { beat: 2, leftFoot: { x: NARROW }, torso: { ...OVER_LEFT, x: 0.02, y: -0.04, z: 0.07 } },
-        { beat: 3, rightFoot: { x: -NARROW }, torso: { ...OVER_RIGHT, x: -0.04 } },
+        { beat: 2, leftFoot: { x: NARROW_X }, torso: { ...OVER_LEFT, x: 0.02, y: -0.04, z: 0.07 } },
+        { beat: 3, rightFoot: { x: -NARROW_X }, torso: { ...OVER_RIGHT, x: -0.04 } },
     ],
 };
 
@@ -128,8 +128,8 @@ export const GRAPEVINE = alternateSides({
 export const SIDE_CLOSE: Move = {
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: NARROW }, torso: { ...DIP, x: -0.1, chestRollDeg: 5 } },
-        { beat: 1, rightFoot: { x: -NARROW }, torso: { x: 0.01, y: 0.01 } },
+        { beat: 0, leftFoot: { x: NARROW_X }, torso: { ...DIP, x: -0.1, chestRollDeg: 5 } },
+        { beat: 1, rightFoot: { x: -NARROW_X }, torso: { x: 0.01, y: 0.01 } },
     ],
 };
 

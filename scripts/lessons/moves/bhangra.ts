@@ -2,7 +2,7 @@ import { createArmPose } from '../rig/arm-pose';
 import { alternateSides, type Move } from '../rig/move';
 import { type ArmPair, createArmMove } from './arm-move';
 import { BESIDE_HEAD, CLAP, HIGH_V, OVERHEAD_CLAP, SWING_OUT } from './arm-poses';
-import { DIP, KNEE_UP, NARROW, OVER_LEFT, TOE_POINT, WIDE } from './stances';
+import { DIP, KNEE_UP, NARROW_X, OVER_LEFT, TOE_POINT, WIDE_X } from './stances';
 
 const RAISED_LOW = createArmPose([104, 10], [158, 10], { palmDeg: 70 });
 const RAISED_HIGH = createArmPose([128, 8], [156, 8], { palmDeg: 20 });
@@ -33,11 +33,11 @@ export const LOW_AND_HIGH_CLAPS = createArmMove([SWING_OUT, CLAP, WING_HIGH, OVE
 export const DHAMAAL = alternateSides({
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: NARROW }, torso: { ...DIP, x: 0.02 } },
-        { beat: 0.55, leftFoot: { x: NARROW, heelDeg: 30 }, torso: { x: 0.07, y: 0.04 } },
+        { beat: 0, leftFoot: { x: NARROW_X }, torso: { ...DIP, x: 0.02 } },
+        { beat: 0.55, leftFoot: { x: NARROW_X, heelDeg: 30 }, torso: { x: 0.07, y: 0.04 } },
         {
             beat: 1,
-            leftFoot: { x: NARROW },
+            leftFoot: { x: NARROW_X },
             rightFoot: { ...KNEE_UP, x: -0.16, lift: 0.42, turnoutDeg: 55 },
             torso: { x: 0.08, y: -0.03, hipRollDeg: -7, chestRollDeg: 6 },
         },
@@ -48,7 +48,7 @@ export const DHAMAAL = alternateSides({
 export const DIAGONAL_KICKS = alternateSides({
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: NARROW }, torso: { ...DIP, x: 0.02 } },
+        { beat: 0, leftFoot: { x: NARROW_X }, torso: { ...DIP, x: 0.02 } },
         { beat: 0.55, transitionBeats: 0.75, rightFoot: { ...KNEE_UP, x: -0.18, lift: 0.22 } },
         {
             beat: 1,
@@ -64,9 +64,9 @@ export const SQUAT_AND_RISE = alternateSides({
     keyframes: [
         {
             beat: 0,
-            leftFoot: { x: WIDE, turnoutDeg: 38 },
+            leftFoot: { x: WIDE_X, turnoutDeg: 38 },
             torso: { y: -0.26, z: -0.05, leanDeg: 12 },
         },
-        { beat: 1, rightFoot: { ...TOE_POINT, x: -WIDE }, torso: { ...OVER_LEFT, x: 0.14 } },
+        { beat: 1, rightFoot: { ...TOE_POINT, x: -WIDE_X }, torso: { ...OVER_LEFT, x: 0.14 } },
     ],
 });

@@ -3,7 +3,7 @@ import type { FootPose } from '../rig/body-pose';
 import { alternateSides, type FootPlacement, type Move, setTransitionBeats } from '../rig/move';
 import { createArmMove, poseBothArms } from './arm-move';
 import { HIGH_V, JAZZ_HAND, LOW_OPEN } from './arm-poses';
-import { DIP, NARROW } from './stances';
+import { DIP, NARROW_X } from './stances';
 
 const FLAPPER_LOW = createArmPose([30, -18], [32, -6], { hand: [90, 0], palmDeg: 60 });
 const FLAPPER_HIGH = createArmPose([52, 22], [168, 20], { hand: [130, 16], palmDeg: 60 });
@@ -24,15 +24,19 @@ function createCharleston(forwardFoot: FootPlacement): Move {
         beatCount: 4,
         keyframes: [
             { beat: -0.45, leftFoot: { ...PASSING, x: 0.24, z: -0.1 } },
-            { beat: 0, leftFoot: { ...HEEL_IN, x: NARROW }, torso: { ...DIP, x: 0.01, y: -0.04 } },
+            {
+                beat: 0,
+                leftFoot: { ...HEEL_IN, x: NARROW_X },
+                torso: { ...DIP, x: 0.01, y: -0.04 },
+            },
             {
                 beat: 0.5,
-                leftFoot: { ...HEEL_OUT, x: NARROW },
+                leftFoot: { ...HEEL_OUT, x: NARROW_X },
                 rightFoot: { ...PASSING, x: -0.24 },
             },
             {
                 beat: 1,
-                leftFoot: { ...HEEL_IN, x: NARROW },
+                leftFoot: { ...HEEL_IN, x: NARROW_X },
                 rightFoot: forwardFoot,
                 torso: {
                     x: 0.06,
@@ -46,24 +50,24 @@ function createCharleston(forwardFoot: FootPlacement): Move {
             },
             {
                 beat: 1.55,
-                leftFoot: { ...HEEL_OUT, x: NARROW },
+                leftFoot: { ...HEEL_OUT, x: NARROW_X },
                 rightFoot: { ...PASSING, x: -0.24, z: 0.1 },
             },
             {
                 beat: 2,
-                leftFoot: { ...HEEL_IN, x: NARROW },
-                rightFoot: { ...HEEL_IN, x: -NARROW },
+                leftFoot: { ...HEEL_IN, x: NARROW_X },
+                rightFoot: { ...HEEL_IN, x: -NARROW_X },
                 torso: { ...DIP, x: -0.01, y: -0.04 },
             },
             {
                 beat: 2.55,
                 leftFoot: { ...PASSING, x: 0.24, z: -0.18 },
-                rightFoot: { ...HEEL_OUT, x: -NARROW },
+                rightFoot: { ...HEEL_OUT, x: -NARROW_X },
             },
             {
                 beat: 3,
                 leftFoot: { x: 0.12, z: -0.46, heelDeg: 50 },
-                rightFoot: { ...HEEL_IN, x: -NARROW },
+                rightFoot: { ...HEEL_IN, x: -NARROW_X },
                 torso: {
                     x: -0.06,
                     y: -0.07,
@@ -91,10 +95,10 @@ export const CHARLESTON_KICK = createCharleston({
 export const HEEL_FLICKS = alternateSides({
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { ...HEEL_IN, x: NARROW }, torso: DIP },
+        { beat: 0, leftFoot: { ...HEEL_IN, x: NARROW_X }, torso: DIP },
         {
             beat: 1,
-            leftFoot: { ...HEEL_OUT, x: NARROW },
+            leftFoot: { ...HEEL_OUT, x: NARROW_X },
             rightFoot: { x: -0.44, z: -0.26, lift: 0.26, heelDeg: 60, turnoutDeg: -35 },
             torso: { x: 0.1, y: -0.02, hipRollDeg: -4, chestRollDeg: 10, headYawDeg: -16 },
         },
@@ -107,15 +111,15 @@ export const BEES_KNEES: Move = {
     keyframes: [
         {
             beat: 0,
-            leftFoot: { x: NARROW, heelDeg: 16, turnoutDeg: 24, kneeDeg: 24 },
-            rightFoot: { x: -NARROW, heelDeg: 16, turnoutDeg: 24, kneeDeg: 24 },
+            leftFoot: { x: NARROW_X, heelDeg: 16, turnoutDeg: 24, kneeDeg: 24 },
+            rightFoot: { x: -NARROW_X, heelDeg: 16, turnoutDeg: 24, kneeDeg: 24 },
             torso: { y: -0.22, z: -0.16, leanDeg: 50 },
             ...poseBothArms(ON_OWN_KNEE),
         },
         {
             beat: 1,
-            leftFoot: { x: NARROW, heelDeg: 10, turnoutDeg: -4 },
-            rightFoot: { x: -NARROW, heelDeg: 10, turnoutDeg: -4 },
+            leftFoot: { x: NARROW_X, heelDeg: 10, turnoutDeg: -4 },
+            rightFoot: { x: -NARROW_X, heelDeg: 10, turnoutDeg: -4 },
             torso: { y: -0.19, z: -0.17, leanDeg: 52 },
             leftArm: CROSSED_OVER,
             rightArm: CROSSED_UNDER,

@@ -13,7 +13,16 @@ import {
     OVERHEAD,
     SIDE,
 } from './arm-poses';
-import { DIP, FEET_TOGETHER, KNEE_UP, NARROW, ON_BALL, ON_LEFT, ON_TIPTOE, WIDE } from './stances';
+import {
+    DIP,
+    FEET_TOGETHER,
+    KNEE_UP,
+    NARROW_X,
+    ON_BALL,
+    ON_LEFT,
+    ON_TIPTOE,
+    WIDE_X,
+} from './stances';
 
 const MOTION_TIMING = { transitionBeats: 0.8 };
 const LOW_ACROSS = createArmPose([-22, 44], [-48, 26], { palmDeg: 60 });
@@ -33,10 +42,10 @@ export const K_LUNGES = alternateSides(
     setTransitionBeats(MOTION_TIMING.transitionBeats, {
         beatCount: 4,
         keyframes: [
-            { beat: 0, leftFoot: { x: WIDE }, torso: DIP, ...poseBothArms(AT_SHOULDER) },
+            { beat: 0, leftFoot: { x: WIDE_X }, torso: DIP, ...poseBothArms(AT_SHOULDER) },
             {
                 beat: 1,
-                leftFoot: { x: WIDE, turnoutDeg: 45 },
+                leftFoot: { x: WIDE_X, turnoutDeg: 45 },
                 rightFoot: { ...ON_BALL, x: -0.5 },
                 torso: { x: 0.1, y: -0.14, hipYawDeg: 20, chestYawDeg: 14 },
                 leftArm: HIGH_V,
@@ -44,8 +53,8 @@ export const K_LUNGES = alternateSides(
             },
             {
                 beat: 2,
-                leftFoot: { x: WIDE },
-                rightFoot: { x: -WIDE },
+                leftFoot: { x: WIDE_X },
+                rightFoot: { x: -WIDE_X },
                 torso: { x: 0.07, y: -0.03 },
                 ...poseBothArms(BROKEN_T),
             },
@@ -58,14 +67,14 @@ export const K_LUNGES = alternateSides(
 export const LIBERTY_AND_KICK: Move = {
     beatCount: 4,
     keyframes: [
-        { beat: 0, leftFoot: { x: NARROW }, torso: { ...DIP, x: -0.02 }, ...poseBothArms(CLAP) },
+        { beat: 0, leftFoot: { x: NARROW_X }, torso: { ...DIP, x: -0.02 }, ...poseBothArms(CLAP) },
         {
             beat: 1,
             rightFoot: { ...KNEE_UP, x: -0.08, lift: 0.4 },
             torso: { x: 0.08, hipRollDeg: -4 },
             ...poseBothArms(HIGH_V),
         },
-        { beat: 2, rightFoot: { x: -NARROW }, torso: DIP, ...poseBothArms(BROKEN_T) },
+        { beat: 2, rightFoot: { x: -NARROW_X }, torso: DIP, ...poseBothArms(BROKEN_T) },
         {
             beat: 2.55,
             transitionBeats: 0.75,
@@ -85,7 +94,7 @@ export const LIBERTY_AND_KICK: Move = {
 export const STAR_JUMP: Move = {
     beatCount: 8,
     keyframes: [
-        { beat: 0, leftFoot: { x: NARROW }, torso: { y: -0.03 }, ...poseBothArms(CLAP) },
+        { beat: 0, leftFoot: { x: NARROW_X }, torso: { y: -0.03 }, ...poseBothArms(CLAP) },
         { beat: 1, ...ON_TIPTOE, ...poseBothArms(HIGH_V) },
         {
             beat: 2.1,

@@ -3,7 +3,7 @@ import type { ArmPose } from '../rig/body-pose';
 import { alternateSides, concatMoves, type Move, repeatMove } from '../rig/move';
 import { createArmMove } from './arm-move';
 import { ACROSS_LOW, HIGH_V, ON_HIP, PUMP_FRONT } from './arm-poses';
-import { ON_LEFT, ON_RIGHT, WIDE } from './stances';
+import { ON_LEFT, ON_RIGHT, WIDE_X } from './stances';
 
 const HALF_POINT = createArmPose([112, 12], [172, 16], { palmDeg: 70 });
 const THUMB_OUT = createArmPose([62, 4], [150, 8], { hand: [135, 0], palmDeg: -30 });
@@ -28,14 +28,14 @@ export const DISCO_POINT: Move = {
     keyframes: [
         {
             beat: 0,
-            leftFoot: { x: WIDE },
+            leftFoot: { x: WIDE_X },
             torso: { ...ON_LEFT, x: 0.09, chestRollDeg: 2, headYawDeg: 20, headPitchDeg: -10 },
             leftArm: HIGH_V,
             rightArm: ON_HIP,
         },
         {
             beat: 1,
-            rightFoot: { x: -WIDE },
+            rightFoot: { x: -WIDE_X },
             torso: {
                 ...ON_RIGHT,
                 x: -0.08,

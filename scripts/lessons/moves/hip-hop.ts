@@ -2,7 +2,7 @@ import { createArmPose } from '../rig/arm-pose';
 import { alternateSides } from '../rig/move';
 import { createArmMove } from './arm-move';
 import { GOALPOST, PUMP_FRONT, RELAXED } from './arm-poses';
-import { TOE_TOUCH, WIDE } from './stances';
+import { TOE_TOUCH, WIDE_X } from './stances';
 
 const LOOSE_GUARD = createArmPose([30, 10], [-120, 42], { palmDeg: 20 });
 const ELBOW_OUT = createArmPose([62, -4], [-30, 34], { palmDeg: 50 });
@@ -19,13 +19,13 @@ export const BOUNCE_AND_ROCK = alternateSides({
     keyframes: [
         {
             beat: 0,
-            leftFoot: { x: WIDE, kneeDeg: 12 },
+            leftFoot: { x: WIDE_X, kneeDeg: 12 },
             torso: { x: 0.06, y: -0.11, leanDeg: 12, chestRollDeg: -7 },
         },
         { beat: 0.5, torso: { x: 0.11, y: -0.04, leanDeg: 5, chestRollDeg: -6 } },
         {
             beat: 1,
-            rightFoot: { x: -WIDE, kneeDeg: 12 },
+            rightFoot: { x: -WIDE_X, kneeDeg: 12 },
             torso: { x: 0.09, y: -0.12, leanDeg: 12, chestRollDeg: -15, chestYawDeg: 14 },
         },
         { beat: 1.5, torso: { y: -0.03, leanDeg: 4 } },
@@ -40,7 +40,7 @@ export const TWO_STEP = alternateSides({
     keyframes: [
         {
             beat: 0,
-            leftFoot: { x: WIDE, kneeDeg: 14 },
+            leftFoot: { x: WIDE_X, kneeDeg: 14 },
             torso: { x: 0.03, y: -0.14, z: -0.04, leanDeg: 16, chestRollDeg: -8, chestYawDeg: 12 },
         },
         { beat: 0.55, torso: { x: 0.15, y: -0.02, leanDeg: 4, chestRollDeg: -8 } },

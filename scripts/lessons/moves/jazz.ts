@@ -4,7 +4,7 @@ import { createArmMove } from './arm-move';
 import { AT_SHOULDER, BROKEN_T, HIGH_V, JAZZ_HAND, LOW_OPEN, LOW_V, OVERHEAD } from './arm-poses';
 import {
     DIP,
-    NARROW,
+    NARROW_X,
     ON_BALL,
     ON_LEFT,
     ON_RIGHT,
@@ -47,7 +47,7 @@ export const JAZZ_SQUARE: Move = {
             leftFoot: { x: 0.22, z: -0.1 },
             torso: { ...ON_LEFT, x: 0.02, y: -0.06, z: -0.11 },
         },
-        { beat: 3, rightFoot: { x: -NARROW }, torso: { ...OVER_RIGHT, z: -0.03 } },
+        { beat: 3, rightFoot: { x: -NARROW_X }, torso: { ...OVER_RIGHT, z: -0.03 } },
     ],
 };
 
@@ -57,7 +57,7 @@ export const JAZZ_SQUARE_ARMS = createArmMove([BROKEN_T, LOW_V, HIGH_V, JAZZ_HAN
 export const STEP_AND_POINT = alternateSides({
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: NARROW, turnoutDeg: 26 }, torso: { x: 0.01, y: -0.02 } },
+        { beat: 0, leftFoot: { x: NARROW_X, turnoutDeg: 26 }, torso: { x: 0.01, y: -0.02 } },
         {
             beat: 1,
             rightFoot: { ...TOE_POINT, x: -0.54 },
@@ -78,12 +78,12 @@ export const KICK_BALL_CHANGE = setTransitionBeats(0.75, {
             torso: { x: -0.08, y: -0.02, hipRollDeg: 6, leanDeg: -3 },
         },
         { beat: 0.6, leftFoot: { ...ON_BALL, x: 0.16, z: -0.16 }, torso: { y: 0.01, z: -0.04 } },
-        { beat: 0.75, transitionBeats: 0.35, rightFoot: { x: -NARROW, lift: 0.03, heelDeg: 24 } },
-        { beat: 1.05, rightFoot: { x: -NARROW }, torso: { ...DIP, x: -0.05 } },
-        { beat: 2, leftFoot: { x: NARROW }, torso: { ...OVER_LEFT, x: 0.02 } },
+        { beat: 0.75, transitionBeats: 0.35, rightFoot: { x: -NARROW_X, lift: 0.03, heelDeg: 24 } },
+        { beat: 1.05, rightFoot: { x: -NARROW_X }, torso: { ...DIP, x: -0.05 } },
+        { beat: 2, leftFoot: { x: NARROW_X }, torso: { ...OVER_LEFT, x: 0.02 } },
         {
             beat: 3,
-            rightFoot: { ...ON_BALL, x: -NARROW },
+            rightFoot: { ...ON_BALL, x: -NARROW_X },
             torso: { ...ON_LEFT, x: 0.08, y: -0.05 },
         },
     ],

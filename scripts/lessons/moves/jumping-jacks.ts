@@ -2,9 +2,9 @@ import { createArmPose } from '../rig/arm-pose';
 import { alternateSides, concatMoves, type Move, type Posture } from '../rig/move';
 import { createArmMove, poseBothArms } from './arm-move';
 import { RELAXED, SIDE } from './arm-poses';
-import { DIP, NARROW, ON_BALL } from './stances';
+import { DIP, NARROW_X, ON_BALL } from './stances';
 
-const JACK_WIDTH = 0.38;
+const JACK_X = 0.38;
 const LANDING: Posture = { y: -0.08, leanDeg: 5 };
 const JACK_TOP = createArmPose([160, 8], [-172, 8], { palmDeg: 90 });
 
@@ -24,14 +24,14 @@ function createJump(footX: number): Move {
     };
 }
 
-export const JACK_JUMPS = concatMoves(createJump(JACK_WIDTH), createJump(NARROW));
+export const JACK_JUMPS = concatMoves(createJump(JACK_X), createJump(NARROW_X));
 
 /** The low-impact jack: one foot taps out while the other stays planted. */
 export const STEP_JACKS = alternateSides({
     beatCount: 2,
     keyframes: [
         { beat: 0, leftFoot: { ...ON_BALL, x: 0.5 }, torso: { ...DIP, x: -0.02 } },
-        { beat: 1, leftFoot: { x: NARROW }, torso: { y: -0.03 } },
+        { beat: 1, leftFoot: { x: NARROW_X }, torso: { y: -0.03 } },
     ],
 });
 

@@ -15,7 +15,7 @@ import {
     SIDE,
     SWING_IN,
 } from './arm-poses';
-import { DIP, ON_BALL, ON_LEFT, ON_RIGHT, TOE_TOUCH, WIDE } from './stances';
+import { DIP, ON_BALL, ON_LEFT, ON_RIGHT, TOE_TOUCH, WIDE_X } from './stances';
 
 export const HEART = createContactPose({
     wrist: [0.15, 1.86, 0.04],
@@ -49,14 +49,14 @@ export const CROSS_AND_SLASH = setTransitionBeats(HIT_BEATS, {
     keyframes: [
         {
             beat: 0,
-            leftFoot: { x: WIDE },
+            leftFoot: { x: WIDE_X },
             torso: { ...DIP, x: 0.1, headPitchDeg: 12 },
             leftArm: CROSS_OUTER,
             rightArm: CROSS_INNER,
         },
         {
             beat: 1,
-            rightFoot: { x: -WIDE },
+            rightFoot: { x: -WIDE_X },
             torso: { y: -0.16, leanDeg: 6 },
             ...poseBothArms(LOW_V),
         },
@@ -81,8 +81,8 @@ export const ARROW_AND_HIP_POPS = setTransitionBeats(HIT_BEATS, {
     keyframes: [
         {
             beat: 0,
-            leftFoot: { x: WIDE },
-            rightFoot: { x: -WIDE },
+            leftFoot: { x: WIDE_X },
+            rightFoot: { x: -WIDE_X },
             torso: { ...DIP, x: 0.03, chestYawDeg: 20, headYawDeg: 20 },
             leftArm: SIDE,
             rightArm: SWING_IN,
@@ -94,7 +94,7 @@ export const ARROW_AND_HIP_POPS = setTransitionBeats(HIT_BEATS, {
         },
         {
             beat: 2,
-            leftFoot: { ...ON_BALL, x: WIDE },
+            leftFoot: { ...ON_BALL, x: WIDE_X },
             torso: { ...ON_RIGHT, x: -0.15 },
             leftArm: SALUTE,
             rightArm: ON_HIP,
@@ -110,16 +110,16 @@ export const KNEE_TWISTS_AND_ROLL = setTransitionBeats(HIT_BEATS, {
     keyframes: [
         {
             beat: 0,
-            leftFoot: { x: WIDE, heelDeg: 42, turnoutDeg: -24 },
-            rightFoot: { x: -WIDE },
+            leftFoot: { x: WIDE_X, heelDeg: 42, turnoutDeg: -24 },
+            rightFoot: { x: -WIDE_X },
             torso: { x: -0.07, y: -0.11, hipYawDeg: -18, chestRollDeg: -8 },
             leftArm: SCARECROW,
             rightArm: GOALPOST,
         },
         {
             beat: 1,
-            leftFoot: { x: WIDE },
-            rightFoot: { x: -WIDE, heelDeg: 42, turnoutDeg: -24 },
+            leftFoot: { x: WIDE_X },
+            rightFoot: { x: -WIDE_X, heelDeg: 42, turnoutDeg: -24 },
             torso: { x: 0.07, y: -0.11, hipYawDeg: 18, chestRollDeg: 8 },
             leftArm: GOALPOST,
             rightArm: SCARECROW,
@@ -127,7 +127,7 @@ export const KNEE_TWISTS_AND_ROLL = setTransitionBeats(HIT_BEATS, {
         {
             beat: 2,
             transitionBeats: 1,
-            rightFoot: { x: -WIDE },
+            rightFoot: { x: -WIDE_X },
             torso: { z: -0.04, leanDeg: 12, chestPitchDeg: -24 },
             ...poseBothArms(CROWN),
         },
@@ -153,10 +153,10 @@ export const FLOWER_AND_HEART = createArmMove([FLOWER, HEART], {
 export const SHOULDER_TILTS = alternateSides({
     beatCount: 2,
     keyframes: [
-        { beat: 0, leftFoot: { x: WIDE }, torso: { ...DIP, y: -0.1 } },
+        { beat: 0, leftFoot: { x: WIDE_X }, torso: { ...DIP, y: -0.1 } },
         {
             beat: 1,
-            rightFoot: { ...TOE_TOUCH, x: -WIDE },
+            rightFoot: { ...TOE_TOUCH, x: -WIDE_X },
             torso: { x: 0.13, chestRollDeg: -16, headRollDeg: -8 },
         },
     ],

@@ -11,11 +11,11 @@ import {
 } from '../rig/move';
 import { createArmMove } from './arm-move';
 import { BESIDE_HEAD, HIGH_V, LOW_OPEN, ON_HIP, OPEN, SIDE } from './arm-poses';
-import { NARROW, ON_BALL, OVER_LEFT, OVER_RIGHT } from './stances';
+import { NARROW_X, ON_BALL, OVER_LEFT, OVER_RIGHT } from './stances';
 
-const FRAME = createArmPose([52, 6], [-104, 44], { palmDeg: 45 });
-const FRAME_FORWARDS = createArmPose([34, 24], [-138, 32], { palmDeg: 20 });
-const FRAME_BACK = createArmPose([66, -12], [-22, 40], { palmDeg: 60 });
+const CARRIAGE = createArmPose([52, 6], [-104, 44], { palmDeg: 45 });
+const CARRIAGE_FORWARDS = createArmPose([34, 24], [-138, 32], { palmDeg: 20 });
+const CARRIAGE_BACK = createArmPose([66, -12], [-22, 40], { palmDeg: 60 });
 const EXTENDED = createArmPose([60, 8], [86, 30], { hand: [70, 20], palmDeg: 45 });
 const HAIR_COMB = createArmPose([152, 14], [-118, 6], { palmDeg: 10 });
 
@@ -36,14 +36,14 @@ function createSalsaBar(breakFoot: FootPlacement, breakPosture: Posture): Move {
         beatCount: 4,
         keyframes: [
             { beat: 0, leftFoot: breakFoot, torso: breakPosture },
-            { beat: 0.3, rightFoot: { ...ON_BALL, x: -NARROW } },
-            { beat: 1, leftFoot: { ...breakFoot, ...ON_BALL }, rightFoot: { x: -NARROW } },
+            { beat: 0.3, rightFoot: { ...ON_BALL, x: -NARROW_X } },
+            { beat: 1, leftFoot: { ...breakFoot, ...ON_BALL }, rightFoot: { x: -NARROW_X } },
             { beat: 1.15, torso: { ...RIGHT_HIP_SETTLED, x: -0.09 } },
-            { beat: 2, leftFoot: { x: NARROW } },
+            { beat: 2, leftFoot: { x: NARROW_X } },
             {
                 beat: 2.7,
                 transitionBeats: 1.2,
-                rightFoot: { ...ON_BALL, x: -NARROW },
+                rightFoot: { ...ON_BALL, x: -NARROW_X },
                 torso: { ...LEFT_HIP_SETTLED, x: 0.11 },
             },
         ],
@@ -80,19 +80,19 @@ export const CUMBIA = alternateSides(
 
 export const SALSA_ARMS = alternateSides(
     createArmMove([
-        [FRAME_BACK, FRAME_FORWARDS],
-        [FRAME_FORWARDS, FRAME_BACK],
-        FRAME,
-        [FRAME_BACK, FRAME_FORWARDS],
+        [CARRIAGE_BACK, CARRIAGE_FORWARDS],
+        [CARRIAGE_FORWARDS, CARRIAGE_BACK],
+        CARRIAGE,
+        [CARRIAGE_BACK, CARRIAGE_FORWARDS],
     ]),
 );
 
 export const OPENING_ARMS = alternateSides(
-    createArmMove([[EXTENDED, FRAME_FORWARDS], FRAME], { beatsPerPose: 2 }),
+    createArmMove([[EXTENDED, CARRIAGE_FORWARDS], CARRIAGE], { beatsPerPose: 2 }),
 );
 
 export const HAIR_COMBS = alternateSides(
-    createArmMove([[HIGH_V, ON_HIP], [HAIR_COMB, ON_HIP], [BESIDE_HEAD, ON_HIP], FRAME]),
+    createArmMove([[HIGH_V, ON_HIP], [HAIR_COMB, ON_HIP], [BESIDE_HEAD, ON_HIP], CARRIAGE]),
 );
 
 /** Side, rock, replace, cha-cha: the chassé ends on count 1 of the next bar. */
@@ -117,11 +117,11 @@ function createChaChaBar(rockKeyframes: Keyframe[]): Move {
                 leftFoot: { x: 0.32, turnoutDeg: 24 },
                 torso: { ...LEFT_HIP_SETTLED, x: 0.23 },
             },
-            { beat: 3, rightFoot: { x: -NARROW }, torso: { ...OVER_RIGHT, x: 0.03, y: -0.05 } },
+            { beat: 3, rightFoot: { x: -NARROW_X }, torso: { ...OVER_RIGHT, x: 0.03, y: -0.05 } },
             {
                 beat: 3.5,
                 transitionBeats: QUICK_STEP_BEATS,
-                leftFoot: { x: NARROW },
+                leftFoot: { x: NARROW_X },
                 torso: { ...OVER_LEFT, x: -0.02 },
             },
         ],
@@ -169,13 +169,18 @@ export const HAND_TO_HAND = alternateSides(
 );
 
 export const CHA_CHA_ARMS = alternateSides(
-    createArmMove([FRAME, [FRAME_FORWARDS, FRAME_BACK], [FRAME_BACK, FRAME_FORWARDS], LOW_OPEN]),
+    createArmMove([
+        CARRIAGE,
+        [CARRIAGE_FORWARDS, CARRIAGE_BACK],
+        [CARRIAGE_BACK, CARRIAGE_FORWARDS],
+        LOW_OPEN,
+    ]),
 );
 
 export const NEW_YORKER_ARMS = alternateSides(
-    createArmMove([FRAME, [ON_HIP, HIGH_V], [ON_HIP, EXTENDED], FRAME]),
+    createArmMove([CARRIAGE, [ON_HIP, HIGH_V], [ON_HIP, EXTENDED], CARRIAGE]),
 );
 
 export const HAND_TO_HAND_ARMS = alternateSides(
-    createArmMove([FRAME, [FRAME_FORWARDS, SIDE], [FRAME, EXTENDED], OPEN]),
+    createArmMove([CARRIAGE, [CARRIAGE_FORWARDS, SIDE], [CARRIAGE, EXTENDED], OPEN]),
 );

@@ -4,14 +4,14 @@ import { createArmMove, poseBothArms } from './arm-move';
 import { CLAP, LOW_OPEN, LOW_V, ON_HIP } from './arm-poses';
 import { createBreathingCountIn } from './count-ins';
 
-const LUNGE_WIDTH = 0.46;
+const LUNGE_X = 0.46;
 const TRAILING_ARM = createArmPose([62, -30], [52, -20], { palmDeg: 60 });
 const LEADING_ARM = createArmPose([0, 44], [-104, 30], { palmDeg: 20 });
 const TUCKED_ARM = createArmPose([48, -14], [34, 0], { palmDeg: 40 });
 
 export const LUNGE_COUNT_IN = createBreathingCountIn({
-    leftFoot: { x: LUNGE_WIDTH },
-    rightFoot: { x: -LUNGE_WIDTH },
+    leftFoot: { x: LUNGE_X },
+    rightFoot: { x: -LUNGE_X },
     torso: { y: -0.07 },
     ...poseBothArms(ON_HIP),
 });

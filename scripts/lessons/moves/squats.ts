@@ -9,7 +9,7 @@ import {
 } from '../rig/move';
 import { poseBothArms } from './arm-move';
 import { BESIDE_HEAD, CLAP, GOALPOST, LOW_OPEN, ON_HIP, RELAXED } from './arm-poses';
-import { OVER_RIGHT, WIDE } from './stances';
+import { OVER_RIGHT, WIDE_X } from './stances';
 
 const SQUAT_FOOT: Partial<FootPose> = { turnoutDeg: 24, kneeDeg: 6 };
 const HALF_SQUAT: Posture = { y: -0.19, z: -0.12, leanDeg: 20 };
@@ -36,11 +36,11 @@ export const SQUAT_SET_UP = concatMoves(
             { beat: 0, torso: { ...OVER_RIGHT, x: -0.05 } },
             {
                 beat: 1,
-                leftFoot: { ...SQUAT_FOOT, x: WIDE },
+                leftFoot: { ...SQUAT_FOOT, x: WIDE_X },
                 torso: { x: 0.1, y: -0.02 },
                 ...poseBothArms(LOW_OPEN),
             },
-            { beat: 2, rightFoot: { ...SQUAT_FOOT, x: -WIDE }, ...poseBothArms(ON_HIP) },
+            { beat: 2, rightFoot: { ...SQUAT_FOOT, x: -WIDE_X }, ...poseBothArms(ON_HIP) },
             { beat: 2.5, torso: {} },
         ],
     },

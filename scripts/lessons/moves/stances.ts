@@ -2,9 +2,9 @@ import type { FootPose } from '../rig/body-pose';
 import { type KeyPose, mirrorPosture, type Posture } from '../rig/move';
 
 /** Distance of each foot from the centre line when the feet are under the hips. */
-export const NARROW = 0.11;
+export const NARROW_X = 0.11;
 /** Distance of each foot from the centre line when the feet are wider than the shoulders. */
-export const WIDE = 0.27;
+export const WIDE_X = 0.27;
 
 export const ON_BALL: Partial<FootPose> = { heelDeg: 34, kneeDeg: -12 };
 export const TOE_TOUCH: Partial<FootPose> = { z: 0.02, heelDeg: 52, turnoutDeg: 4, kneeDeg: -12 };
@@ -28,22 +28,22 @@ export const ON_RIGHT = mirrorPosture(ON_LEFT);
 export const OVER_LEFT: Posture = { y: -0.01, hipRollDeg: 4, chestRollDeg: -3 };
 export const OVER_RIGHT = mirrorPosture(OVER_LEFT);
 
-export const FEET_TOGETHER: KeyPose = { leftFoot: { x: NARROW }, rightFoot: { x: -NARROW } };
+export const FEET_TOGETHER: KeyPose = { leftFoot: { x: NARROW_X }, rightFoot: { x: -NARROW_X } };
 
-/** Final stance after a move that leaves the right foot at `-WIDE`. */
+/** Final stance after a move that leaves the right foot at `-WIDE_X`. */
 export const WIDE_FINISH: KeyPose = {
-    leftFoot: { ...TOE_POINT, x: WIDE },
+    leftFoot: { ...TOE_POINT, x: WIDE_X },
     torso: { ...ON_RIGHT, x: -0.15 },
 };
 
-/** Final stance after a move that leaves the right foot at about `-NARROW`. */
+/** Final stance after a move that leaves the right foot at about `-NARROW_X`. */
 export const NARROW_FINISH: KeyPose = {
     leftFoot: { ...TOE_POINT, x: 0.38 },
     torso: { ...ON_RIGHT, x: -0.05 },
 };
 
 export const ON_TIPTOE: KeyPose = {
-    leftFoot: { x: NARROW, heelDeg: 35 },
-    rightFoot: { x: -NARROW, heelDeg: 35 },
+    leftFoot: { x: NARROW_X, heelDeg: 35 },
+    rightFoot: { x: -NARROW_X, heelDeg: 35 },
     torso: { y: 0.055, z: 0.05 },
 };

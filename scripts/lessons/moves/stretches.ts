@@ -2,7 +2,7 @@ import { createArmPose } from '../rig/arm-pose';
 import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 import { poseBothArms } from './arm-move';
 import { GOALPOST, HIGH_V, LOW_OPEN, ON_HIP, OVERHEAD, SIDE, SIDE_PALM_UP } from './arm-poses';
-import { WIDE } from './stances';
+import { WIDE_X } from './stances';
 
 const STRETCH_BEATS = 2;
 const ARCHED_OVERHEAD = createArmPose([166, 10], [-152, 8], { palmDeg: 20 });
@@ -11,10 +11,10 @@ const ARCHED_OVERHEAD = createArmPose([166, 10], [-152, 8], { palmDeg: 20 });
 export const FULL_REACH: Move = {
     beatCount: 8,
     keyframes: [
-        { beat: 0, leftFoot: { x: WIDE }, torso: { x: 0.1, y: -0.02 } },
+        { beat: 0, leftFoot: { x: WIDE_X }, torso: { x: 0.1, y: -0.02 } },
         {
             beat: 1,
-            rightFoot: { x: -WIDE },
+            rightFoot: { x: -WIDE_X },
             torso: { x: 0.02, y: -0.05 },
             ...poseBothArms(LOW_OPEN),
         },

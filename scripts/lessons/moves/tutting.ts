@@ -2,7 +2,7 @@ import { createArmPose, createContactPose } from '../rig/arm-pose';
 import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 import { createArmMove } from './arm-move';
 import { BROKEN_T, OVERHEAD_CLAP, PRAYER, SIDE } from './arm-poses';
-import { WIDE } from './stances';
+import { WIDE_X } from './stances';
 
 // Each name gives the direction of the forearm, then of the hand. The upper arm is horizontal.
 export const UP_OUT = createArmPose([90, 8], [180, 6], { hand: [90, 4], palmDeg: 62 });
@@ -30,11 +30,11 @@ const BOX_BOTTOM = createContactPose({
 const WAVE_WRIST = createArmPose([80, 8], [116, 10], { hand: [44, 6], palmDeg: 70 });
 const WAVE_ELBOW = createArmPose([110, 8], [58, 10], { hand: [100, 6], palmDeg: 90 });
 
-const HITS = { transitionBeats: 0.7 };
+const HIT_TIMING = { transitionBeats: 0.7 };
 
 export const KING_TUT = createArmMove(
     [PRAYER, IN_UP, UP_UP, UP_OUT, UP_IN, [UP_OUT, UP_IN], [UP_IN, UP_OUT], UP_OUT],
-    HITS,
+    HIT_TIMING,
 );
 
 export const HIEROGLYPHS = alternateSides(
@@ -45,7 +45,7 @@ export const HIEROGLYPHS = alternateSides(
             [OUT_UP, OUT_DOWN],
             [OUT_UP, IN_UP],
         ],
-        HITS,
+        HIT_TIMING,
     ),
 );
 
@@ -57,7 +57,7 @@ export const BOXES = alternateSides(
             [UP_IN, BROKEN_T],
             [IN_UP, DOWN_IN],
         ],
-        HITS,
+        HIT_TIMING,
     ),
 );
 
@@ -87,21 +87,21 @@ export const ANGLE_CANON = createArmMove(
         OVERHEAD_CLAP,
         UP_UP,
     ],
-    HITS,
+    HIT_TIMING,
 );
 
 /** Slides between side lunges and a low centre, with level shoulders. */
 export const LEVEL_CHANGES = alternateSides(
-    setTransitionBeats(HITS.transitionBeats, {
+    setTransitionBeats(HIT_TIMING.transitionBeats, {
         beatCount: 4,
         keyframes: [
             {
                 beat: 0,
-                leftFoot: { x: WIDE, turnoutDeg: 35 },
+                leftFoot: { x: WIDE_X, turnoutDeg: 35 },
                 torso: { x: 0.13, y: -0.1, headYawDeg: 30 },
             },
-            { beat: 1, rightFoot: { x: -WIDE, heelDeg: 45, turnoutDeg: 35 } },
-            { beat: 2, rightFoot: { x: -WIDE, turnoutDeg: 35 }, torso: { y: -0.2 } },
+            { beat: 1, rightFoot: { x: -WIDE_X, heelDeg: 45, turnoutDeg: 35 } },
+            { beat: 2, rightFoot: { x: -WIDE_X, turnoutDeg: 35 }, torso: { y: -0.2 } },
             { beat: 3, torso: { y: -0.03 } },
         ],
     }),
@@ -111,10 +111,10 @@ export const LEVEL_CHANGES = alternateSides(
 export const CHEST_WAVE: Move = {
     beatCount: 4,
     keyframes: [
-        { beat: 0, leftFoot: { x: WIDE }, torso: { y: -0.04 } },
+        { beat: 0, leftFoot: { x: WIDE_X }, torso: { y: -0.04 } },
         {
             beat: 1,
-            rightFoot: { x: -WIDE },
+            rightFoot: { x: -WIDE_X },
             torso: { x: 0.03, y: -0.07, chestRollDeg: 6, headYawDeg: 25 },
         },
         { beat: 2, torso: { x: -0.03, y: -0.07, chestRollDeg: -6, headYawDeg: -25 } },

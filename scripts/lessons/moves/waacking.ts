@@ -19,7 +19,7 @@ const WHIP_OUT = createArmPose([86, 14], [96, 30], { palmDeg: 60 });
 const WHIP_DOWN = createArmPose([84, 10], [-4, 22], { palmDeg: 90 });
 const UNDER_CHIN = createArmPose([40, 42], [-128, 18], { hand: [-96, 4], palmDeg: 90 });
 
-const HALF_BEATS = { beatsPerPose: 0.5 };
+const HALF_BEAT_TIMING = { beatsPerPose: 0.5 };
 
 /** The left forearm whips from the chest over the head and back, then the arm hits a line. */
 export const SINGLE_WAACKS = alternateSides(
@@ -28,17 +28,17 @@ export const SINGLE_WAACKS = alternateSides(
             pose,
             LOW_OPEN,
         ]),
-        { ...HALF_BEATS, beatCount: 4 },
+        { ...HALF_BEAT_TIMING, beatCount: 4 },
     ),
 );
 
 export const DOUBLE_WAACKS = concatMoves(
     createArmMove([WHIP_IN, WHIP_UP, CROWN, WHIP_UP, WHIP_IN, WHIP_DOWN, WHIP_OUT], {
-        ...HALF_BEATS,
+        ...HALF_BEAT_TIMING,
         beatCount: 4,
     }),
     createArmMove([WHIP_IN, WHIP_UP, CROWN, WHIP_UP, WHIP_IN, WHIP_UP, HIGH_V], {
-        ...HALF_BEATS,
+        ...HALF_BEAT_TIMING,
         beatCount: 4,
     }),
 );
@@ -55,7 +55,7 @@ export const WINDMILLS = alternateSides(
             [WHIP_UP, WHIP_DOWN],
             [HIGH_V, LOW_V],
         ],
-        { ...HALF_BEATS, beatCount: 4 },
+        { ...HALF_BEAT_TIMING, beatCount: 4 },
     ),
 );
 
@@ -70,7 +70,7 @@ export const ALTERNATING_OVERHEADS = alternateSides(
             [WHIP_UP, WHIP_DOWN],
             [OVERHEAD, SWING_OUT],
         ],
-        { ...HALF_BEATS, beatCount: 4 },
+        { ...HALF_BEAT_TIMING, beatCount: 4 },
     ),
 );
 

@@ -11,10 +11,10 @@ import {
     SIDE_PALM_UP,
 } from './arm-poses';
 import { createBreathingCountIn } from './count-ins';
-import { NARROW } from './stances';
+import { NARROW_X } from './stances';
 
 /** Distance of each foot from the centre line in the wide standing poses. */
-const STRADDLE = 0.6;
+const STRADDLE_X = 0.6;
 const FLOW_BEATS = 2.4;
 
 const ON_BACK_LEG = createArmPose([44, 14], [52, 14]);
@@ -38,7 +38,7 @@ export const UPWARD_SALUTE = setTransitionBeats(FLOW_BEATS, {
 });
 
 const ON_STANDING_LEG: Posture = { x: -0.075, hipRollDeg: 4, hipYawDeg: 8 };
-const KICKSTAND: FootPlacement = { x: NARROW, heelDeg: 55, turnoutDeg: 60 };
+const KICKSTAND: FootPlacement = { x: NARROW_X, heelDeg: 55, turnoutDeg: 60 };
 
 /** The left foot turns out on its ball, then rises to the inside of the right thigh. */
 export const TREE_ENTRY = setTransitionBeats(FLOW_BEATS, {
@@ -68,13 +68,13 @@ export const TREE_EXIT = setTransitionBeats(FLOW_BEATS, {
         },
         { beat: 3.5, ...poseBothArms(HIGH_V) },
         { beat: 6, leftFoot: KICKSTAND, ...poseBothArms(PRAYER) },
-        { beat: 7.25, transitionBeats: 1.25, leftFoot: { x: NARROW }, torso: {} },
+        { beat: 7.25, transitionBeats: 1.25, leftFoot: { x: NARROW_X }, torso: {} },
     ],
 });
 
 const STAR_STANCE: KeyPose = {
-    leftFoot: { x: STRADDLE, turnoutDeg: 45, kneeDeg: 15 },
-    rightFoot: { x: -STRADDLE, turnoutDeg: 45, kneeDeg: 15 },
+    leftFoot: { x: STRADDLE_X, turnoutDeg: 45, kneeDeg: 15 },
+    rightFoot: { x: -STRADDLE_X, turnoutDeg: 45, kneeDeg: 15 },
     torso: { y: -0.11 },
 };
 
@@ -99,8 +99,8 @@ export const WARRIOR_AND_REVERSE = setTransitionBeats(2, {
     keyframes: [
         {
             beat: 2,
-            leftFoot: { x: STRADDLE, turnoutDeg: 85 },
-            rightFoot: { x: -STRADDLE, turnoutDeg: 0 },
+            leftFoot: { x: STRADDLE_X, turnoutDeg: 85 },
+            rightFoot: { x: -STRADDLE_X, turnoutDeg: 0 },
             torso: { ...WARRIOR_LUNGE, headYawDeg: 45 },
             ...poseBothArms(SIDE),
         },

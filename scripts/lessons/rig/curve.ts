@@ -1,6 +1,6 @@
 export type Curve = (beat: number) => number;
 
-export interface CurveKey {
+interface CurveKey {
     beat: number;
     value: number;
 }

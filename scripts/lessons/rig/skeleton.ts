@@ -22,9 +22,9 @@ export const ANKLE_HEIGHT = 0.095;
 /** Height of the toe joint (the ball of the foot) above the sole. */
 export const TOE_HEIGHT = 0.02;
 
-export const TORSO_BONE_NAMES = ['pelvis', 'spine', 'chest', 'neck', 'head'] as const;
+const TORSO_BONE_NAMES = ['pelvis', 'spine', 'chest', 'neck', 'head'] as const;
 
-export const LIMB_SEGMENT_NAMES = [
+const LIMB_SEGMENT_NAMES = [
     'Clavicle',
     'UpperArm',
     'Forearm',
@@ -46,7 +46,7 @@ export const PONYTAIL_BONE_NAMES = [
 ] as const;
 
 export type TorsoBoneName = (typeof TORSO_BONE_NAMES)[number];
-export type LimbSegmentName = (typeof LIMB_SEGMENT_NAMES)[number];
+type LimbSegmentName = (typeof LIMB_SEGMENT_NAMES)[number];
 export type PonytailBoneName = (typeof PONYTAIL_BONE_NAMES)[number];
 export type BodyBoneName = TorsoBoneName | `${Side}${LimbSegmentName}`;
 export type BoneName = BodyBoneName | PonytailBoneName;

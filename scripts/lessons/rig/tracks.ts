@@ -8,7 +8,7 @@ const DEFAULT_TRANSITION_BEATS = 1;
 /** One curve for each channel of a body part. */
 export type Track<Channel extends string> = Record<Channel, Curve>;
 
-export type BodyTracks = { [Part in keyof BodyPose]: Record<keyof BodyPose[Part], Curve> };
+type BodyTracks = { [Part in keyof BodyPose]: Record<keyof BodyPose[Part], Curve> };
 
 /** Returns the keys to insert between the start and the end of a transition. */
 type InbetweenFactory<Pose> = (start: PoseKey<Pose>, end: PoseKey<Pose>) => PoseKey<Pose>[];

@@ -18,7 +18,7 @@ interface Capsule {
     radius: number;
 }
 
-export interface Penetration {
+interface Penetration {
     boneNames: [BodyBoneName, BodyBoneName];
     depth: number;
 }
