@@ -4,6 +4,7 @@ import {
     findAlignment,
     getFrameJoints,
     isJointVisible,
+    isScored,
     JOINT_NAMES,
     type PartName,
     type PoseTrack,
@@ -15,6 +16,7 @@ import {
     type TimeRange,
 } from '@/scoring';
 import { type Correction, findCorrections } from '@/scoring/corrections';
+import { getFrameRange, listFrameIndices } from '@/scoring/frame-range';
 
 import { type FaultJointName, measureAdvisedTravel } from './expected-direction';
 import {
@@ -92,12 +94,6 @@ export function addJitter(track: PoseTrack): PoseTrack {
     });
 }
 
-function getFrameIndices({ startMs, endMs }: TimeRange): number[] {
-    const frameCount = (endMs - startMs) / SAMPLE_INTERVAL_MS;
-
-    return Array.from({ length: frameCount }, (_, index) => startMs / SAMPLE_INTERVAL_MS + index);
-}
-
 /** Returns a range, chosen by `seed`, in which every frame has a score. */
 function pickScoredRange(
     scores: Float32Array,
@@ -106,7 +102,7 @@ function pickScoredRange(
 ): TimeRange | undefined {
     const ranges = Array.from(scores, (_, index) => index * SAMPLE_INTERVAL_MS)
         .map((startMs) => ({ startMs, endMs: startMs + durationMs }))
-        .filter((range) => getFrameIndices(range).every((index) => scores[index] >= 0));
+        .filter((range) => listFrameIndices(getFrameRange(range)).every((index) => isScored(scores[index])));
 
     return ranges[Math.floor(Math.abs(hashToUnit(seed)) * ranges.length)];
 }
@@ -135,7 +131,7 @@ export function runRotationTrial(
         return null;
     }
 
-    const frameIndices = getFrameIndices(range);
+    const frameIndices = listFrameIndices(getFrameRange(range));
     const insetsMs = isRamped ? [0, 100, 200] : [0];
     const faulty = insetsMs.reduce(
         (track, insetMs) =>
@@ -182,7 +178,7 @@ export function runTimingTrial(
 ): boolean | null {
     const { original, series } = subject;
     const range = pickScoredRange(series.overall, durationMs, seed);
-    const scoredMs = series.overall.filter((score) => score >= 0).length * SAMPLE_INTERVAL_MS;
+    const scoredMs = series.overall.filter(isScored).length * SAMPLE_INTERVAL_MS;
 
     if (!range || scoredMs < 3 * durationMs) {
         return null;

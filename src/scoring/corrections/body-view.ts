@@ -1,8 +1,7 @@
 import { SEGMENT_NAMES, type SegmentName } from '../directions';
 import { computeMedian, DEGREES_PER_RADIAN } from '../math';
-import { getFrameJoints, type JointName } from '../pose-track';
+import type { JointName } from '../pose-track';
 import type { PreparedTrack } from '../prepare-track';
-import { isJointVisible } from '../visibility';
 
 /** Below this fraction of its usual length, a segment points too nearly at the camera to measure. */
 const MIN_LENGTH_RATIO = 0.35;
@@ -36,30 +35,17 @@ export interface BodyView {
     forwardSign: number;
 }
 
-export function getBodyView({ track, directions }: PreparedTrack, frameIndex: number): BodyView {
-    const joints = getFrameJoints(track, frameIndex);
+export function getBodyView({ joints, directions }: PreparedTrack, frameIndex: number): BodyView {
     const spineRad = (directions.spine[frameIndex] || 0) / DEGREES_PER_RADIAN;
-
-    function getPoint(jointName: JointName): { x: number; y: number } {
-        const joint = joints[jointName];
-
-        return joint && isJointVisible(joint.x, joint.y, joint.c)
-            ? { x: joint.x * track.width, y: joint.y * track.height }
-            : { x: NaN, y: NaN };
-    }
-
-    function getUprightX(jointName: JointName): number {
-        const { x, y } = getPoint(jointName);
-
-        return x * Math.cos(spineRad) - y * Math.sin(spineRad);
-    }
+    const getX = (name: JointName): number => joints[name].x[frameIndex];
+    const getY = (name: JointName): number => joints[name].y[frameIndex];
+    const getUprightX = (name: JointName): number => getX(name) * Math.cos(spineRad) - getY(name) * Math.sin(spineRad);
 
     // Each segment gives an estimate of the torso length, so hips out of view do not matter.
     const scales = SEGMENT_NAMES.map((name) => {
-        const start = getPoint(SEGMENTS[name].start);
-        const end = getPoint(SEGMENTS[name].end);
+        const { start, end, usualLength } = SEGMENTS[name];
 
-        return Math.hypot(end.x - start.x, end.y - start.y) / SEGMENTS[name].usualLength;
+        return Math.hypot(getX(end) - getX(start), getY(end) - getY(start)) / usualLength;
     });
     const bodyScale = computeMedian(new Float32Array(scales));
     const foreshortenedSegments = SEGMENT_NAMES.filter(

@@ -11,8 +11,8 @@ import { findWeakMoments, MIN_CLEAN_SCORE, type WeakMoment } from './weak-moment
 const MAX_CORRECTION_COUNT = 3;
 
 /** These bound the work on a long video: the moments examined, and the corrections chosen from. */
-const MAX_EXAMINED_COUNT = 24;
-const MAX_CANDIDATE_COUNT = 8;
+const MAX_EXAMINED_COUNT = 20;
+const MAX_CANDIDATE_COUNT = 6;
 
 const MIN_SEPARATION_MS = 1500;
 
@@ -127,14 +127,7 @@ export function findCorrections(
     mine: PreparedTrack,
     comparison: Comparison,
 ): Correction[] {
-    const { series, offsetMs, isMirrored, isAligned } = comparison;
+    const moments = comparison.isAligned ? findWeakMoments(comparison) : [];
 
-    if (!isAligned) {
-        return [];
-    }
-
-    const frameOffset = Math.round(offsetMs / SAMPLE_INTERVAL_MS);
-    const pair = { reference, mine, series, isMirrored, frameOffset };
-
-    return selectVariedCorrections(findCandidates(pair, findWeakMoments(comparison)));
+    return selectVariedCorrections(findCandidates({ reference, mine, comparison }, moments));
 }

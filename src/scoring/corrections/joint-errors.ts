@@ -1,14 +1,15 @@
 import { PART_ANGLE_NAMES } from '../angles';
 import type { SegmentName } from '../directions';
-import { clamp } from '../math';
+import { clamp, wrapAngle } from '../math';
+import { SAMPLE_INTERVAL_MS } from '../pose-track';
+import { getOppositeName } from '../sides';
 import type { PartName } from '../types';
 import { getBodyView } from './body-view';
-import {
-    computeJointRotation,
-    computeSegmentRotation,
-    getReferenceName,
-    type TrackPair,
-} from './track-pair';
+import { computeWindowDifferences, type TrackPair } from './track-pair';
+
+/** Indices into a part's PART_ANGLE_NAMES. */
+export const PROXIMAL = 0;
+export const DISTAL = 1;
 
 /** The segment that each angle of PART_ANGLE_NAMES turns. */
 const PART_SEGMENT_NAMES: Record<PartName, [SegmentName, SegmentName]> = {
@@ -22,7 +23,7 @@ const PART_SEGMENT_NAMES: Record<PartName, [SegmentName, SegmentName]> = {
 /** The user's error at one joint in one frame. Angles are in degrees, anticlockwise on screen. */
 export interface JointError {
     frameIndex: number;
-    /** 0 for the part's proximal angle and 1 for its distal angle. */
+    /** PROXIMAL or DISTAL. */
     angleIndex: number;
     /** The user's joint angle; null when the segment above the joint is foreshortened. */
     angleDeg: number | null;
@@ -41,43 +42,44 @@ export interface JointError {
     outwardSign: number;
 }
 
-/** Returns the errors of those of the part's two angles that can be measured in both videos. */
-export function measureJointErrors(
-    pair: TrackPair,
-    part: PartName,
-    frameIndex: number,
-): JointError[] {
+/** Returns the errors of the part's two angles, except where either video foreshortens them. */
+export function measureJointErrors(pair: TrackPair, part: PartName, frameIndices: number[]): JointError[] {
     const { reference, mine } = pair;
-    const mineIndex = frameIndex + pair.frameOffset;
-    const referenceView = getBodyView(reference, frameIndex);
-    const { foreshortenedSegments, leftSign, forwardSign } = getBodyView(mine, mineIndex);
-    const segmentNames = PART_SEGMENT_NAMES[part];
-    const isForeshortened = (name: SegmentName): boolean =>
-        foreshortenedSegments.includes(name) ||
-        referenceView.foreshortenedSegments.includes(getReferenceName(pair, name));
+    const { offsetMs, isMirrored } = pair.comparison;
+    const referencePart = isMirrored ? getOppositeName(part) : part;
+    const referenceSign = isMirrored ? -1 : 1;
+    const referenceSegmentNames = PART_SEGMENT_NAMES[referencePart];
+    const referenceAngles = PART_ANGLE_NAMES[referencePart].map((name) => reference.angles[name]);
+    const referenceDirections = referenceSegmentNames.map((name) => reference.directions[name]);
+    const differences = computeWindowDifferences(pair, frameIndices);
 
-    return PART_ANGLE_NAMES[part].flatMap((angleName, angleIndex) => {
-        const segmentName = segmentNames[angleIndex];
-        const jointRotationDeg = computeJointRotation(pair, angleName, frameIndex);
+    return frameIndices.flatMap((frameIndex, windowIndex) => {
+        const mineIndex = frameIndex + Math.round(offsetMs / SAMPLE_INTERVAL_MS);
+        const { foreshortenedSegments, leftSign, forwardSign } = getBodyView(mine, mineIndex);
+        const referenceView = getBodyView(reference, frameIndex);
+        const isForeshortened = (angleIndex: number): boolean =>
+            foreshortenedSegments.includes(PART_SEGMENT_NAMES[part][angleIndex]) ||
+            referenceView.foreshortenedSegments.includes(referenceSegmentNames[angleIndex]);
+        const errors = PART_ANGLE_NAMES[part].map((angleName, angleIndex): JointError => {
+            const segmentName = PART_SEGMENT_NAMES[part][angleIndex];
+            const jointRotationDeg = -differences.angles[angleName][windowIndex];
+            const screenRotationDeg = -differences.directions[segmentName][windowIndex];
+            const targetAngleDeg = referenceSign * referenceAngles[angleIndex][frameIndex];
+            const targetDirectionDeg = referenceSign * referenceDirections[angleIndex][frameIndex];
 
-        if (Number.isNaN(jointRotationDeg) || isForeshortened(segmentName)) {
-            return [];
-        }
+            return {
+                frameIndex,
+                angleIndex,
+                angleDeg: isForeshortened(PROXIMAL) ? null : wrapAngle(targetAngleDeg - jointRotationDeg),
+                jointRotationDeg,
+                directionDeg: wrapAngle(targetDirectionDeg - screenRotationDeg),
+                segmentRotationDeg: clamp(screenRotationDeg, Math.min(jointRotationDeg, 0), Math.max(jointRotationDeg, 0)),
+                leftSign,
+                forwardSign,
+                outwardSign: part.startsWith('left') ? leftSign : -leftSign,
+            };
+        });
 
-        return {
-            frameIndex,
-            angleIndex,
-            angleDeg: isForeshortened(segmentNames[0]) ? null : mine.angles[angleName][mineIndex],
-            jointRotationDeg,
-            directionDeg: mine.directions[segmentName][mineIndex],
-            segmentRotationDeg: clamp(
-                computeSegmentRotation(pair, segmentName, frameIndex),
-                Math.min(jointRotationDeg, 0),
-                Math.max(jointRotationDeg, 0),
-            ),
-            leftSign,
-            forwardSign,
-            outwardSign: part.startsWith('left') ? leftSign : -leftSign,
-        };
+        return errors.filter(({ angleIndex }) => !isForeshortened(angleIndex));
     });
 }

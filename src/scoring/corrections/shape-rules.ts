@@ -1,6 +1,6 @@
 import { wrapAngle } from '../math';
 import type { PartName } from '../types';
-import type { JointError } from './joint-errors';
+import { DISTAL, type JointError, PROXIMAL } from './joint-errors';
 import type { ShapeCorrectionType } from './types';
 
 /** Within this of the origin of a measure, as a straight elbow is, either way counts as away. */
@@ -11,8 +11,7 @@ const MIN_LIFTED_LEG_DEG = 60;
 
 /** Two opposite corrections along one measure of a joint. */
 export interface ShapeRule {
-    /** 0 for the part's proximal angle and 1 for its distal angle. */
-    angleIndex: 0 | 1;
+    angleIndex: typeof PROXIMAL | typeof DISTAL;
     /** Returns the degrees by which the measure must increase to match the reference. */
     measureChange: (error: JointError) => number;
     increaseType: ShapeCorrectionType;
@@ -69,9 +68,6 @@ function createRule(
 ): ShapeRule {
     return { angleIndex, measureChange, increaseType, decreaseType, weight };
 }
-
-const PROXIMAL = 0;
-const DISTAL = 1;
 
 const ARM_RULES = [
     createRule(PROXIMAL, measureElevation, 'raiseArm', 'lowerArm'),

@@ -1,3 +1,4 @@
+import { PART_ANGLE_NAMES } from '../angles';
 import type { PartName } from '../types';
 import { type JointError, measureJointErrors } from './joint-errors';
 import { SHAPE_RULES, type ShapeRule } from './shape-rules';
@@ -9,6 +10,12 @@ import { getWindowFrameIndices } from './weak-moments';
 const MIN_GAIN_DEG = 15;
 
 const MIN_SUPPORTING_FRAME_COUNT = 3;
+
+/** Of the part's total angle difference in the window; with less, the gap has another cause. */
+const MIN_RECOVERED_FRACTION = 0.25;
+
+/** The frame shown to the user has at least this fraction of the mean gain. */
+const MIN_SHOWN_GAIN_RATIO = 0.9;
 
 /** Net change over total change in a window, which is 1 when every frame has the same sign. */
 const MIN_CONSISTENCY = 0.8;
@@ -30,47 +37,42 @@ function hasConsistentSign(values: number[]): boolean {
 }
 
 /** `errors` is ordered from the centre of the window outwards. */
-function applyRule(rule: ShapeRule, errors: JointError[]): ShapeFault | null {
+function applyRule(rule: ShapeRule, errors: JointError[], gapDeg: number): ShapeFault | null {
     const changesDeg = errors.map(rule.measureChange);
-    const sign = Math.sign(computeSum(changesDeg));
-    const gainsDeg = changesDeg.map((changeDeg) => sign * changeDeg);
-    const supportingFrameCount = gainsDeg.filter((gainDeg) => gainDeg >= MIN_GAIN_DEG).length;
+    const netChangeDeg = computeSum(changesDeg);
+    const gainsDeg = changesDeg.map((changeDeg) => changeDeg * Math.sign(netChangeDeg));
+    const clearGainsDeg = gainsDeg.filter((gainDeg) => gainDeg >= MIN_GAIN_DEG);
+    const recoveredDeg = computeSum(clearGainsDeg);
     // A steady error in a swinging limb keeps its rotation, while "higher" turns into "lower".
-    const isConsistent =
-        hasConsistentSign(changesDeg) ||
-        hasConsistentSign(errors.map((error) => error.jointRotationDeg));
+    const isConsistent = hasConsistentSign(changesDeg) || hasConsistentSign(errors.map((error) => error.jointRotationDeg));
 
-    if (supportingFrameCount < MIN_SUPPORTING_FRAME_COUNT || !isConsistent) {
+    if (!isConsistent || clearGainsDeg.length < MIN_SUPPORTING_FRAME_COUNT || recoveredDeg < MIN_RECOVERED_FRACTION * gapDeg) {
         return null;
     }
 
-    const netGainDeg = computeSum(gainsDeg);
-    const typicalGainDeg = Math.max(MIN_GAIN_DEG, Math.floor(netGainDeg / errors.length) - 1);
+    const meanGainDeg = recoveredDeg / clearGainsDeg.length;
+    const shownIndex = gainsDeg.findIndex((gainDeg) => gainDeg >= MIN_SHOWN_GAIN_RATIO * meanGainDeg);
 
     return {
-        correctionType: sign > 0 ? rule.increaseType : rule.decreaseType,
-        frameIndex: errors[gainsDeg.findIndex((gainDeg) => gainDeg >= typicalGainDeg)].frameIndex,
-        priority: netGainDeg * rule.weight,
+        correctionType: netChangeDeg > 0 ? rule.increaseType : rule.decreaseType,
+        frameIndex: errors[shownIndex].frameIndex,
+        priority: Math.abs(netChangeDeg) * rule.weight,
     };
 }
 
 /** Returns every correction of `part` that the window around `centreIndex` supports, best first. */
-export function findShapeFaults(
-    pair: TrackPair,
-    part: PartName,
-    centreIndex: number,
-): ShapeFault[] {
-    const errors = getWindowFrameIndices(pair.series[part], centreIndex).flatMap((frameIndex) =>
-        measureJointErrors(pair, part, frameIndex),
-    );
+export function findShapeFaults(pair: TrackPair, part: PartName, centreIndex: number): ShapeFault[] {
+    const frameIndices = getWindowFrameIndices(pair.comparison.series[part], centreIndex);
+    const { angles } = computeWindowDifferences(pair, frameIndices);
+    const gapDeg = computeSum(PART_ANGLE_NAMES[part].flatMap((name) => Array.from(angles[name], Math.abs)));
+    const errors = measureJointErrors(pair, part, frameIndices);
 
     return SHAPE_RULES[part]
-        .map((rule) =>
-            applyRule(
-                rule,
-                errors.filter((error) => error.angleIndex === rule.angleIndex),
-            ),
-        )
+        .map((rule) => {
+            const jointErrors = errors.filter((error) => error.angleIndex === rule.angleIndex);
+
+            return applyRule(rule, jointErrors, gapDeg);
+        })
         .filter((fault) => fault !== null)
         .sort((first, second) => second.priority - first.priority);
 }

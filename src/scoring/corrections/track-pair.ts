@@ -1,61 +1,35 @@
-import type { AngleName } from '../angles';
-import type { SegmentName } from '../directions';
-import { wrapAngle } from '../math';
+import { type Angles, computeAngles } from '../angles';
+import { createDifferenceReader } from '../differences';
+import { type Directions, SEGMENT_NAMES } from '../directions';
+import { SAMPLE_INTERVAL_MS } from '../pose-track';
 import type { PreparedTrack } from '../prepare-track';
-import { getOppositeName } from '../sides';
-import type { ScoreSeries } from '../types';
+import { createRecord } from '../records';
+import { runTask } from '../task';
+import type { Comparison } from '../types';
 
-/**
- * Two aligned tracks and their scores. Corrections read a few hundred frames of it, so differences
- * are computed per frame and not for the whole track.
- */
 export interface TrackPair {
     reference: PreparedTrack;
     mine: PreparedTrack;
-    series: ScoreSeries;
-    isMirrored: boolean;
-    /** Reference frame `index` is paired with frame `index + frameOffset` of Mine. */
-    frameOffset: number;
-}
-
-/** Returns the reference's angle or segment that corresponds to the user's `name`. */
-export function getReferenceName<Name extends string>(pair: TrackPair, name: Name): Name {
-    return pair.isMirrored ? getOppositeName(name) : name;
-}
-
-function computeRotation(pair: TrackPair, mineDeg: number, referenceDeg: number): number {
-    return wrapAngle((pair.isMirrored ? -referenceDeg : referenceDeg) - mineDeg);
+    comparison: Comparison;
 }
 
 /**
- * Returns the shortest rotation that takes the user's angle at `frameIndex` to the one that the
- * reference had `frameShift` frames earlier; NaN where either is missing.
+ * Returns Mine minus the reference, with one value for each of `frameIndices`. With a `frameShift`,
+ * the same frames of Mine are compared with the reference of that many frames earlier.
  */
-export function computeJointRotation(
-    pair: TrackPair,
-    name: AngleName,
-    frameIndex: number,
+export function computeWindowDifferences(
+    { reference, mine, comparison }: TrackPair,
+    frameIndices: number[],
     frameShift = 0,
-): number {
-    const rotationDeg = computeRotation(
-        pair,
-        pair.mine.angles[name][frameIndex + pair.frameOffset],
-        pair.reference.angles[getReferenceName(pair, name)][frameIndex - frameShift],
+): { directions: Directions; angles: Angles } {
+    const pairing = {
+        offsetMs: comparison.offsetMs + frameShift * SAMPLE_INTERVAL_MS,
+        isMirrored: comparison.isMirrored,
+    };
+    const referenceIndices = new Float32Array(frameIndices).map((index) => index - frameShift);
+    const directions = createRecord(SEGMENT_NAMES, (name) =>
+        referenceIndices.map(createDifferenceReader(reference.directions, mine.directions, name, pairing)),
     );
 
-    // The shoulder line is undirected, so its rotation wraps at 90 degrees.
-    return name === 'shoulderLine' ? wrapAngle(2 * rotationDeg) / 2 : rotationDeg;
-}
-
-/** Returns the shortest rotation that makes the user's segment parallel to the reference's. */
-export function computeSegmentRotation(
-    pair: TrackPair,
-    name: SegmentName,
-    frameIndex: number,
-): number {
-    return computeRotation(
-        pair,
-        pair.mine.directions[name][frameIndex + pair.frameOffset],
-        pair.reference.directions[getReferenceName(pair, name)][frameIndex],
-    );
+    return { directions, angles: runTask(computeAngles(directions)) };
 }

@@ -1,5 +1,6 @@
 import { SAMPLE_FPS } from '../pose-track';
-import { type Comparison, PART_NAMES, type PartName } from '../types';
+import { isScored } from '../score-series';
+import type { Comparison, PartName } from '../types';
 
 /** Frames on each side of a window's centre. A window of 0.7 s holds about one dance move. */
 const WINDOW_RADIUS = 3;
@@ -12,6 +13,9 @@ export const MIN_CLEAN_SCORE = 85;
 
 /** A late slow move costs few points, so moments up to this score are checked for timing. */
 const MAX_MOMENT_SCORE = 92;
+
+/** Breaks ties. The torso is first because the limbs are measured against it. */
+const PARTS_BY_PRIORITY: PartName[] = ['torso', 'leftArm', 'rightArm', 'leftLeg', 'rightLeg'];
 
 /** A local minimum of one part's moving average. */
 export interface WeakMoment {
@@ -76,7 +80,7 @@ function findPartWeakMoments(part: PartName, scores: Float32Array): WeakMoment[]
 
 /** Returns the weak moments of every part, worst first. They may overlap in time. */
 export function findWeakMoments({ series }: Comparison): WeakMoment[] {
-    return PART_NAMES.flatMap((part) => findPartWeakMoments(part, series[part])).sort(
+    return PARTS_BY_PRIORITY.flatMap((part) => findPartWeakMoments(part, series[part])).sort(
         (first, second) => first.score - second.score,
     );
 }
@@ -101,5 +105,5 @@ export function getWindowFrameIndices(scores: Float32Array, centreIndex: number)
         frameIndices.push(centreIndex - distance, centreIndex + distance);
     }
 
-    return frameIndices.filter((frameIndex) => scores[frameIndex] >= 0);
+    return frameIndices.filter((frameIndex) => isScored(scores[frameIndex]));
 }
