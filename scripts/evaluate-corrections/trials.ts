@@ -102,7 +102,9 @@ function pickScoredRange(
 ): TimeRange | undefined {
     const ranges = Array.from(scores, (_, index) => index * SAMPLE_INTERVAL_MS)
         .map((startMs) => ({ startMs, endMs: startMs + durationMs }))
-        .filter((range) => listFrameIndices(getFrameRange(range)).every((index) => isScored(scores[index])));
+        .filter((range) =>
+            listFrameIndices(getFrameRange(range)).every((index) => isScored(scores[index])),
+        );
 
     return ranges[Math.floor(Math.abs(hashToUnit(seed)) * ranges.length)];
 }

@@ -39,7 +39,8 @@ export function getBodyView({ joints, directions }: PreparedTrack, frameIndex: n
     const spineRad = (directions.spine[frameIndex] || 0) / DEGREES_PER_RADIAN;
     const getX = (name: JointName): number => joints[name].x[frameIndex];
     const getY = (name: JointName): number => joints[name].y[frameIndex];
-    const getUprightX = (name: JointName): number => getX(name) * Math.cos(spineRad) - getY(name) * Math.sin(spineRad);
+    const getUprightX = (name: JointName): number =>
+        getX(name) * Math.cos(spineRad) - getY(name) * Math.sin(spineRad);
 
     // Each segment gives an estimate of the torso length, so hips out of view do not matter.
     const scales = SEGMENT_NAMES.map((name) => {

@@ -43,7 +43,11 @@ export interface JointError {
 }
 
 /** Returns the errors of the part's two angles, except where either video foreshortens them. */
-export function measureJointErrors(pair: TrackPair, part: PartName, frameIndices: number[]): JointError[] {
+export function measureJointErrors(
+    pair: TrackPair,
+    part: PartName,
+    frameIndices: number[],
+): JointError[] {
     const { reference, mine } = pair;
     const { offsetMs, isMirrored } = pair.comparison;
     const referencePart = isMirrored ? getOppositeName(part) : part;
@@ -70,10 +74,16 @@ export function measureJointErrors(pair: TrackPair, part: PartName, frameIndices
             return {
                 frameIndex,
                 angleIndex,
-                angleDeg: isForeshortened(PROXIMAL) ? null : wrapAngle(targetAngleDeg - jointRotationDeg),
+                angleDeg: isForeshortened(PROXIMAL)
+                    ? null
+                    : wrapAngle(targetAngleDeg - jointRotationDeg),
                 jointRotationDeg,
                 directionDeg: wrapAngle(targetDirectionDeg - screenRotationDeg),
-                segmentRotationDeg: clamp(screenRotationDeg, Math.min(jointRotationDeg, 0), Math.max(jointRotationDeg, 0)),
+                segmentRotationDeg: clamp(
+                    screenRotationDeg,
+                    Math.min(jointRotationDeg, 0),
+                    Math.max(jointRotationDeg, 0),
+                ),
                 leftSign,
                 forwardSign,
                 outwardSign: part.startsWith('left') ? leftSign : -leftSign,

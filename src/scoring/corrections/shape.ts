@@ -2,7 +2,7 @@ import { PART_ANGLE_NAMES } from '../angles';
 import type { PartName } from '../types';
 import { type JointError, measureJointErrors } from './joint-errors';
 import { SHAPE_RULES, type ShapeRule } from './shape-rules';
-import type { TrackPair } from './track-pair';
+import { computeWindowDifferences, type TrackPair } from './track-pair';
 import type { ShapeCorrectionType } from './types';
 import { getWindowFrameIndices } from './weak-moments';
 
@@ -44,14 +44,22 @@ function applyRule(rule: ShapeRule, errors: JointError[], gapDeg: number): Shape
     const clearGainsDeg = gainsDeg.filter((gainDeg) => gainDeg >= MIN_GAIN_DEG);
     const recoveredDeg = computeSum(clearGainsDeg);
     // A steady error in a swinging limb keeps its rotation, while "higher" turns into "lower".
-    const isConsistent = hasConsistentSign(changesDeg) || hasConsistentSign(errors.map((error) => error.jointRotationDeg));
+    const isConsistent =
+        hasConsistentSign(changesDeg) ||
+        hasConsistentSign(errors.map((error) => error.jointRotationDeg));
 
-    if (!isConsistent || clearGainsDeg.length < MIN_SUPPORTING_FRAME_COUNT || recoveredDeg < MIN_RECOVERED_FRACTION * gapDeg) {
+    if (
+        !isConsistent ||
+        clearGainsDeg.length < MIN_SUPPORTING_FRAME_COUNT ||
+        recoveredDeg < MIN_RECOVERED_FRACTION * gapDeg
+    ) {
         return null;
     }
 
     const meanGainDeg = recoveredDeg / clearGainsDeg.length;
-    const shownIndex = gainsDeg.findIndex((gainDeg) => gainDeg >= MIN_SHOWN_GAIN_RATIO * meanGainDeg);
+    const shownIndex = gainsDeg.findIndex(
+        (gainDeg) => gainDeg >= MIN_SHOWN_GAIN_RATIO * meanGainDeg,
+    );
 
     return {
         correctionType: netChangeDeg > 0 ? rule.increaseType : rule.decreaseType,
@@ -61,10 +69,16 @@ function applyRule(rule: ShapeRule, errors: JointError[], gapDeg: number): Shape
 }
 
 /** Returns every correction of `part` that the window around `centreIndex` supports, best first. */
-export function findShapeFaults(pair: TrackPair, part: PartName, centreIndex: number): ShapeFault[] {
+export function findShapeFaults(
+    pair: TrackPair,
+    part: PartName,
+    centreIndex: number,
+): ShapeFault[] {
     const frameIndices = getWindowFrameIndices(pair.comparison.series[part], centreIndex);
     const { angles } = computeWindowDifferences(pair, frameIndices);
-    const gapDeg = computeSum(PART_ANGLE_NAMES[part].flatMap((name) => Array.from(angles[name], Math.abs)));
+    const gapDeg = computeSum(
+        PART_ANGLE_NAMES[part].flatMap((name) => Array.from(angles[name], Math.abs)),
+    );
     const errors = measureJointErrors(pair, part, frameIndices);
 
     return SHAPE_RULES[part]

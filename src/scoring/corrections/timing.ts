@@ -34,7 +34,11 @@ function computeMeanError(differences: Angles, parts: readonly PartName[]): numb
 }
 
 /** Returns how far the user is behind the reference, or null when no shift explains the gap. */
-export function findTimeShiftMs(pair: TrackPair, part: PartName, centreIndex: number): number | null {
+export function findTimeShiftMs(
+    pair: TrackPair,
+    part: PartName,
+    centreIndex: number,
+): number | null {
     const frameIndices = getWindowFrameIndices(pair.comparison.series[part], centreIndex);
     const differences = computeWindowDifferences(pair, frameIndices).angles;
     const partErrorDeg = computeMeanError(differences, [part]);
@@ -48,7 +52,8 @@ export function findTimeShiftMs(pair: TrackPair, part: PartName, centreIndex: nu
 
         if (partRatio <= MAX_PART_RESIDUAL_RATIO) {
             const bodyRatio = computeMeanError(angles, PART_NAMES) / bodyErrorDeg;
-            const isExplained = bodyRatio <= MAX_BODY_RESIDUAL_RATIO || partRatio <= MAX_LONE_PART_RESIDUAL_RATIO;
+            const isExplained =
+                bodyRatio <= MAX_BODY_RESIDUAL_RATIO || partRatio <= MAX_LONE_PART_RESIDUAL_RATIO;
 
             if (isExplained && partRatio * bodyRatio < lowestResidual) {
                 lowestResidual = partRatio * bodyRatio;

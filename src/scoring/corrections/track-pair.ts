@@ -28,7 +28,9 @@ export function computeWindowDifferences(
     };
     const referenceIndices = new Float32Array(frameIndices).map((index) => index - frameShift);
     const directions = createRecord(SEGMENT_NAMES, (name) =>
-        referenceIndices.map(createDifferenceReader(reference.directions, mine.directions, name, pairing)),
+        referenceIndices.map(
+            createDifferenceReader(reference.directions, mine.directions, name, pairing),
+        ),
     );
 
     return { directions, angles: runTask(computeAngles(directions)) };
