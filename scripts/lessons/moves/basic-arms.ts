@@ -1,4 +1,3 @@
-import { alternateSides } from '../rig/move';
 import { createArmMove } from './arm-move';
 import {
     AT_SHOULDER,
@@ -18,6 +17,7 @@ import {
     SWING_IN,
     SWING_OUT,
 } from './arm-poses';
+import { alternateSides } from '../rig/move';
 
 export const HANDS_ON_HIPS = createArmMove([ON_HIP]);
 

@@ -1,4 +1,3 @@
-import { alternateSides, concatMoves, type Move, setTransitionBeats } from '../rig/move';
 import {
     DIP,
     HEEL_DIG,
@@ -11,6 +10,7 @@ import {
     TOE_TOUCH,
     WIDE_X,
 } from './stances';
+import { alternateSides, concatMoves, type Move, setTransitionBeats } from '../rig/move';
 
 // Most footwork places the left foot on count 1, then the right, and ends with the left foot
 // free, so that one move can follow another without a linking step.

@@ -1,8 +1,8 @@
-import { createArmPose } from '../rig/arm-pose';
-import { alternateSides, type Move } from '../rig/move';
 import { type ArmPair, createArmMove } from './arm-move';
 import { BESIDE_HEAD, CLAP, HIGH_V, OVERHEAD_CLAP, SWING_OUT } from './arm-poses';
 import { DIP, KNEE_UP, NARROW_X, OVER_LEFT, TOE_POINT, WIDE_X } from './stances';
+import { createArmPose } from '../rig/arm-pose';
+import { alternateSides, type Move } from '../rig/move';
 
 const RAISED_LOW = createArmPose([104, 10], [158, 10], { palmDeg: 70 });
 const RAISED_HIGH = createArmPose([128, 8], [156, 8], { palmDeg: 20 });

@@ -1,9 +1,9 @@
-import { createArmPose } from '../rig/arm-pose';
-import type { FootPose } from '../rig/body-pose';
-import { alternateSides, type FootPlacement, type Move, setTransitionBeats } from '../rig/move';
 import { createArmMove, poseBothArms } from './arm-move';
 import { HIGH_V, JAZZ_HAND, LOW_OPEN } from './arm-poses';
 import { DIP, NARROW_X } from './stances';
+import { createArmPose } from '../rig/arm-pose';
+import type { FootPose } from '../rig/body-pose';
+import { alternateSides, type FootPlacement, type Move, setTransitionBeats } from '../rig/move';
 
 const FLAPPER_LOW = createArmPose([30, -18], [32, -6], { hand: [90, 0], palmDeg: 60 });
 const FLAPPER_HIGH = createArmPose([52, 22], [168, 20], { hand: [130, 16], palmDeg: 60 });

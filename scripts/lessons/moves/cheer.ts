@@ -1,5 +1,3 @@
-import { createArmPose } from '../rig/arm-pose';
-import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 import { createArmMove, poseBothArms } from './arm-move';
 import {
     AT_SHOULDER,
@@ -23,6 +21,8 @@ import {
     ON_TIPTOE,
     WIDE_X,
 } from './stances';
+import { createArmPose } from '../rig/arm-pose';
+import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 
 const MOTION_TIMING = { transitionBeats: 0.8 };
 const LOW_ACROSS = createArmPose([-22, 44], [-48, 26], { palmDeg: 60 });

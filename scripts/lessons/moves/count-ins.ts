@@ -1,7 +1,7 @@
-import type { KeyPose, Move } from '../rig/move';
 import { poseBothArms } from './arm-move';
 import { LOW_OPEN, RELAXED } from './arm-poses';
 import { FEET_TOGETHER, OVER_LEFT, OVER_RIGHT } from './stances';
+import type { KeyPose, Move } from '../rig/move';
 
 /** Marks time and ends on the right foot, so that the left is free for count 1. */
 export const SWAY_COUNT_IN: Move = {

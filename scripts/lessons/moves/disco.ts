@@ -1,9 +1,9 @@
-import { createArmPose, createContactPose } from '../rig/arm-pose';
-import type { ArmPose } from '../rig/body-pose';
-import { alternateSides, concatMoves, type Move, repeatMove } from '../rig/move';
 import { createArmMove } from './arm-move';
 import { ACROSS_LOW, HIGH_V, ON_HIP, PUMP_FRONT } from './arm-poses';
 import { ON_LEFT, ON_RIGHT, WIDE_X } from './stances';
+import { createArmPose, createContactPose } from '../rig/arm-pose';
+import type { ArmPose } from '../rig/body-pose';
+import { alternateSides, concatMoves, type Move, repeatMove } from '../rig/move';
 
 const HALF_POINT = createArmPose([112, 12], [172, 16], { palmDeg: 70 });
 const THUMB_OUT = createArmPose([62, 4], [150, 8], { hand: [135, 0], palmDeg: -30 });

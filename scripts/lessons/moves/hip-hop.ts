@@ -1,8 +1,8 @@
-import { createArmPose } from '../rig/arm-pose';
-import { alternateSides } from '../rig/move';
 import { createArmMove } from './arm-move';
 import { GOALPOST, PUMP_FRONT, RELAXED } from './arm-poses';
 import { TOE_TOUCH, WIDE_X } from './stances';
+import { createArmPose } from '../rig/arm-pose';
+import { alternateSides } from '../rig/move';
 
 const LOOSE_GUARD = createArmPose([30, 10], [-120, 42], { palmDeg: 20 });
 const ELBOW_OUT = createArmPose([62, -4], [-30, 34], { palmDeg: 50 });

@@ -1,5 +1,3 @@
-import { createArmPose } from '../rig/arm-pose';
-import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 import { createArmMove } from './arm-move';
 import { AT_SHOULDER, BROKEN_T, HIGH_V, JAZZ_HAND, LOW_OPEN, LOW_V, OVERHEAD } from './arm-poses';
 import {
@@ -12,6 +10,8 @@ import {
     OVER_RIGHT,
     TOE_POINT,
 } from './stances';
+import { createArmPose } from '../rig/arm-pose';
+import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 
 const LONG_SIDE = createArmPose([72, 12], [88, 30], { palmDeg: 80 });
 

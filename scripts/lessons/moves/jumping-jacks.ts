@@ -1,8 +1,8 @@
-import { createArmPose } from '../rig/arm-pose';
-import { alternateSides, concatMoves, type Move, type Posture } from '../rig/move';
 import { createArmMove, poseBothArms } from './arm-move';
 import { RELAXED, SIDE } from './arm-poses';
 import { DIP, NARROW_X, ON_BALL } from './stances';
+import { createArmPose } from '../rig/arm-pose';
+import { alternateSides, concatMoves, type Move, type Posture } from '../rig/move';
 
 const JACK_X = 0.38;
 const LANDING: Posture = { y: -0.08, leanDeg: 5 };

@@ -1,5 +1,3 @@
-import { createArmPose, createContactPose } from '../rig/arm-pose';
-import { alternateSides, concatMoves, setTransitionBeats } from '../rig/move';
 import { createArmMove, poseBothArms } from './arm-move';
 import {
     AT_SHOULDER,
@@ -16,6 +14,8 @@ import {
     SWING_IN,
 } from './arm-poses';
 import { DIP, ON_BALL, ON_LEFT, ON_RIGHT, TOE_TOUCH, WIDE_X } from './stances';
+import { createArmPose, createContactPose } from '../rig/arm-pose';
+import { alternateSides, concatMoves, setTransitionBeats } from '../rig/move';
 
 export const HEART = createContactPose({
     wrist: [0.15, 1.86, 0.04],

@@ -1,3 +1,6 @@
+import { createArmMove } from './arm-move';
+import { BESIDE_HEAD, HIGH_V, LOW_OPEN, ON_HIP, OPEN, SIDE } from './arm-poses';
+import { NARROW_X, ON_BALL, OVER_LEFT, OVER_RIGHT } from './stances';
 import { createArmPose } from '../rig/arm-pose';
 import {
     alternateSides,
@@ -9,9 +12,6 @@ import {
     type Move,
     type Posture,
 } from '../rig/move';
-import { createArmMove } from './arm-move';
-import { BESIDE_HEAD, HIGH_V, LOW_OPEN, ON_HIP, OPEN, SIDE } from './arm-poses';
-import { NARROW_X, ON_BALL, OVER_LEFT, OVER_RIGHT } from './stances';
 
 const CARRIAGE = createArmPose([52, 6], [-104, 44], { palmDeg: 45 });
 const CARRIAGE_FORWARDS = createArmPose([34, 24], [-138, 32], { palmDeg: 20 });

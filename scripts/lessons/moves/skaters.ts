@@ -1,8 +1,8 @@
-import { createArmPose } from '../rig/arm-pose';
-import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 import { createArmMove, poseBothArms } from './arm-move';
 import { CLAP, LOW_OPEN, LOW_V, ON_HIP } from './arm-poses';
 import { createBreathingCountIn } from './count-ins';
+import { createArmPose } from '../rig/arm-pose';
+import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 
 const LUNGE_X = 0.46;
 const TRAILING_ARM = createArmPose([62, -30], [52, -20], { palmDeg: 60 });

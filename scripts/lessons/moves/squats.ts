@@ -1,3 +1,6 @@
+import { poseBothArms } from './arm-move';
+import { BESIDE_HEAD, CLAP, GOALPOST, LOW_OPEN, ON_HIP, RELAXED } from './arm-poses';
+import { OVER_RIGHT, WIDE_X } from './stances';
 import { createArmPose } from '../rig/arm-pose';
 import type { FootPose } from '../rig/body-pose';
 import {
@@ -7,9 +10,6 @@ import {
     type Posture,
     setTransitionBeats,
 } from '../rig/move';
-import { poseBothArms } from './arm-move';
-import { BESIDE_HEAD, CLAP, GOALPOST, LOW_OPEN, ON_HIP, RELAXED } from './arm-poses';
-import { OVER_RIGHT, WIDE_X } from './stances';
 
 const SQUAT_FOOT: Partial<FootPose> = { turnoutDeg: 24, kneeDeg: 6 };
 const HALF_SQUAT: Posture = { y: -0.19, z: -0.12, leanDeg: 20 };

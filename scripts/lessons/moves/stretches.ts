@@ -1,8 +1,8 @@
-import { createArmPose } from '../rig/arm-pose';
-import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 import { poseBothArms } from './arm-move';
 import { GOALPOST, HIGH_V, LOW_OPEN, ON_HIP, OVERHEAD, SIDE, SIDE_PALM_UP } from './arm-poses';
 import { WIDE_X } from './stances';
+import { createArmPose } from '../rig/arm-pose';
+import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 
 const STRETCH_BEATS = 2;
 const ARCHED_OVERHEAD = createArmPose([166, 10], [-152, 8], { palmDeg: 20 });

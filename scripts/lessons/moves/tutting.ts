@@ -1,8 +1,8 @@
-import { createArmPose, createContactPose } from '../rig/arm-pose';
-import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 import { createArmMove } from './arm-move';
 import { BROKEN_T, OVERHEAD_CLAP, PRAYER, SIDE } from './arm-poses';
 import { WIDE_X } from './stances';
+import { createArmPose, createContactPose } from '../rig/arm-pose';
+import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
 
 // Each name gives the direction of the forearm, then of the hand. The upper arm is horizontal.
 export const UP_OUT = createArmPose([90, 8], [180, 6], { hand: [90, 4], palmDeg: 62 });

@@ -1,5 +1,3 @@
-import { createArmPose } from '../rig/arm-pose';
-import { alternateSides, concatMoves } from '../rig/move';
 import { createArmMove } from './arm-move';
 import {
     BESIDE_HEAD,
@@ -11,6 +9,8 @@ import {
     OVERHEAD,
     SWING_OUT,
 } from './arm-poses';
+import { createArmPose } from '../rig/arm-pose';
+import { alternateSides, concatMoves } from '../rig/move';
 
 const WHIP_IN = createArmPose([80, 20], [-110, 38], { palmDeg: 55 });
 const WHIP_UP = createArmPose([112, 14], [-170, 6], { palmDeg: 70 });

@@ -1,5 +1,3 @@
-import { createArmPose } from '../rig/arm-pose';
-import { type FootPlacement, type KeyPose, type Posture, setTransitionBeats } from '../rig/move';
 import { poseBothArms } from './arm-move';
 import {
     GOALPOST,
@@ -12,6 +10,8 @@ import {
 } from './arm-poses';
 import { createBreathingCountIn } from './count-ins';
 import { NARROW_X } from './stances';
+import { createArmPose } from '../rig/arm-pose';
+import { type FootPlacement, type KeyPose, type Posture, setTransitionBeats } from '../rig/move';
 
 /** Distance of each foot from the centre line in the wide standing poses. */
 const STRADDLE_X = 0.6;
