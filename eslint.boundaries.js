@@ -14,11 +14,11 @@ const ALLOWED_IMPORTS = {
     lessons: ['scoring'],
     db: ['scoring'],
     crud: ['db', 'scoring'],
-    services: ['db', 'scoring'],
+    services: ['db', 'locale', 'scoring'],
     analysis: ['scoring', 'services'],
     playback: ['scoring', 'services'],
     recording: ['scoring', 'services'],
-    videos: [...FOUNDATION_LAYERS, 'services', 'db', 'crud'],
+    videos: [...LOGIC_LAYERS, 'db', 'crud'],
     components: ['theme', 'locale', 'scoring', 'playback'],
     stores: DATA_LAYERS,
     hooks: [...DATA_LAYERS, 'stores'],
@@ -88,7 +88,11 @@ module.exports = [
         rules: {
             'no-restricted-imports': [
                 'error',
-                { patterns: [{ regex: '^(react|expo)', message: 'This layer is plain TypeScript.' }] },
+                {
+                    patterns: [
+                        { regex: '^(react|expo)', message: 'This layer is plain TypeScript.' },
+                    ],
+                },
             ],
         },
     },

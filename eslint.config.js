@@ -1,7 +1,7 @@
 const queryPlugin = require('@tanstack/eslint-plugin-query');
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-plugin-prettier/recommended');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 const importBoundaryConfig = require('./eslint.boundaries');
 
@@ -16,6 +16,11 @@ module.exports = defineConfig([
             curly: 'error',
             'no-nested-ternary': 'error',
             'max-lines': ['error', 300],
+            // These are constant for the life of the app, so they are no part of a query's key.
+            '@tanstack/query/exhaustive-deps': [
+                'error',
+                { allowlist: { variables: ['services', 'database', 'stores'] } },
+            ],
             'import/order': [
                 'error',
                 {

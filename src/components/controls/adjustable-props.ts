@@ -1,0 +1,36 @@
+import type { ViewProps } from 'react-native';
+
+interface AdjustableOptions {
+    label: string;
+    value: number;
+    min: number;
+    max: number;
+    valueText: string;
+    step: number;
+    onChange: (value: number) => void;
+}
+
+/** Props that let a screen reader announce a dragged control and change it by `step`. */
+export function createAdjustableProps({
+    label,
+    value,
+    min,
+    max,
+    valueText,
+    step,
+    onChange,
+}: AdjustableOptions): ViewProps {
+    return {
+        accessible: true,
+        accessibilityRole: 'adjustable',
+        'aria-label': label,
+        // Native views accept only integers here.
+        'aria-valuemin': Math.round(min),
+        'aria-valuemax': Math.round(max),
+        'aria-valuenow': Math.round(value),
+        'aria-valuetext': valueText,
+        accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+        onAccessibilityAction: ({ nativeEvent }) =>
+            onChange(nativeEvent.actionName === 'increment' ? value + step : value - step),
+    };
+}

@@ -1,0 +1,50 @@
+import type { FC } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { ColorName, TextVariant } from '@/theme';
+
+const MAX_FONT_SCALE = 2;
+const MAX_COMPACT_FONT_SCALE = 1.25;
+
+interface TextProps extends NativeTextProps {
+    variant?: TextVariant;
+    color?: ColorName;
+    isCentered?: boolean;
+    /** Uses digits of equal width, so that a changing number does not shift. */
+    isNumeric?: boolean;
+    /** For text in a control of fixed size: one line, with limited font scaling. */
+    isCompact?: boolean;
+}
+
+const styles = StyleSheet.create((theme) => ({
+    text: (variant: TextVariant, color: ColorName) => ({
+        ...theme.typography[variant],
+        color: theme.colors[color],
+        flexShrink: 1,
+    }),
+    centered: { textAlign: 'center' },
+    numeric: { fontVariant: ['tabular-nums'] },
+}));
+
+export const Text: FC<TextProps> = ({
+    variant = 'body',
+    color = 'text',
+    isCentered,
+    isNumeric,
+    isCompact,
+    style,
+    ...textProps
+}) => (
+    <NativeText
+        maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        numberOfLines={isCompact ? 1 : undefined}
+        style={[
+            styles.text(variant, color),
+            isCentered && styles.centered,
+            isNumeric && styles.numeric,
+            style,
+        ]}
+        {...textProps}
+    />
+);
