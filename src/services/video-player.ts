@@ -18,7 +18,6 @@ export interface VideoPlayer {
     setScrubbing(isScrubbing: boolean): void;
     /** Reports the position several times a second; some platforms do so while paused too. */
     addTimeListener(listener: (timeMs: number) => void): Unsubscribe;
-    addEndListener(listener: () => void): Unsubscribe;
     /** Frees the decoder. Later commands are ignored. */
     release(): void;
 }
