@@ -1,0 +1,66 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { findSession } from '@/crud/sessions';
+import type { AnalysisParams } from '@/hooks/route-params';
+import { useServices } from '@/services/context';
+import { useComparison } from '@/stores';
+import { VideoUnavailableError } from '@/videos/availability';
+import { type ComparisonProgress, type LoadedPair, loadPair } from '@/videos/load-pair';
+
+const RESUME_POLL_INTERVAL_MS = 250;
+
+interface Analysis {
+    progress: ComparisonProgress | null;
+    failure: 'videos.unavailable' | 'analysis.failed' | null;
+}
+
+async function waitUntilForeground(): Promise<void> {
+    do {
+        await new Promise((resolve) => setTimeout(resolve, RESUME_POLL_INTERVAL_MS));
+    } while (AppState.currentState !== 'active');
+}
+
+/** Analyses the route's two videos, then opens Compare. Leaving the screen cancels it. */
+export function useAnalysis(): Analysis {
+    const { referenceId, mineId, sessionId, loopTMs } = useLocalSearchParams<AnalysisParams>();
+    const services = useServices();
+    const navigation = useNavigation();
+    const { openComparison, requestLoop } = useComparison();
+    const [progress, setProgress] = useState<Analysis['progress']>(null);
+    const [failure, setFailure] = useState<Analysis['failure']>(null);
+
+    const openCompare = useEffectEvent((pair: LoadedPair) => {
+        if (navigation.isFocused()) {
+            openComparison(pair, sessionId ? findSession(services.database, sessionId) : null);
+            requestLoop(loopTMs ? Number(loopTMs) : null);
+            router.replace('/compare');
+        }
+    });
+
+    useEffect(() => {
+        const abortController = new AbortController();
+        const options = {
+            signal: abortController.signal,
+            onProgress: setProgress,
+            waitUntilResumable: waitUntilForeground,
+        };
+
+        loadPair(services, { referenceId, mineId }, options)
+            .then((pair) => openCompare(pair))
+            .catch((error: unknown) => {
+                if (!abortController.signal.aborted) {
+                    setFailure(
+                        error instanceof VideoUnavailableError
+                            ? 'videos.unavailable'
+                            : 'analysis.failed',
+                    );
+                }
+            });
+
+        return () => abortController.abort();
+    }, [services, referenceId, mineId]);
+
+    return { progress, failure };
+}

@@ -1,0 +1,54 @@
+import type { FC } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/buttons/button';
+import { Column, Row } from '@/components/layout/stacks';
+import { useOpenRecording } from '@/hooks/use-open-recording';
+import { t } from '@/locale';
+import { getLoopSection } from '@/playback/loop-range';
+import type { PlaybackController } from '@/playback/playback-controller';
+import { type Comparison, getRangeScores, type Score, type TimeRange } from '@/scoring';
+import type { ActiveComparison } from '@/stores/comparison';
+
+interface CompareActionsProps {
+    active: ActiveComparison;
+    controller: PlaybackController;
+}
+
+function getSectionScore(comparison: Comparison | null, section: TimeRange): Score {
+    return comparison?.isAligned ? getRangeScores(comparison.series, section).overall : null;
+}
+
+export const CompareActions: FC<CompareActionsProps> = ({ active, controller }) => {
+    const { reference, comparison } = active;
+    const openRecording = useOpenRecording(reference.id);
+    const section = getLoopSection(useStore(controller.store, (state) => state.loop));
+    const worstTMs = comparison?.worstTMs ?? null;
+
+    return (
+        <Row gap={2}>
+            <Column isFlexible>
+                <Button
+                    label={t('compare.jumpToGap')}
+                    icon={section ? undefined : 'target'}
+                    isDisabled={worstTMs === null}
+                    onPress={() => worstTMs !== null && controller.playLoopAround(worstTMs)}
+                />
+            </Column>
+            {section && (
+                <Button
+                    label={t('recording.recordPartShort')}
+                    aria-label={t('recording.recordPart')}
+                    icon="record"
+                    variant="secondary"
+                    onPress={() =>
+                        openRecording({
+                            section,
+                            previousSectionScore: getSectionScore(comparison, section),
+                        })
+                    }
+                />
+            )}
+        </Row>
+    );
+};

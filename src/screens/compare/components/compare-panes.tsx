@@ -1,0 +1,104 @@
+import type { FC } from 'react';
+
+import { MusicButton } from '@/components/buttons/music-button';
+import { Row } from '@/components/layout/stacks';
+import { VideoPane } from '@/components/video-pane';
+import { PaneCorner } from '@/components/video-pane/pane-corner';
+import { PaneLabel } from '@/components/video-pane/pane-label';
+import { ReferencePoseOverlay } from '@/components/video-pane/reference-pose-overlay';
+import { SkeletonOverlay } from '@/components/video-pane/skeleton-overlay';
+import type { Playback } from '@/hooks/use-playback';
+import { t } from '@/locale';
+import { joinDetails } from '@/locale/format';
+import { useMusic } from '@/stores';
+import type { ActiveComparison } from '@/stores/comparison';
+
+import type { OverlayMode } from './overlay-button';
+import { PaneProblem } from './pane-problem';
+
+interface ComparePanesProps {
+    active: ActiveComparison;
+    playback: Playback;
+    delayMs: number;
+    overlayMode: OverlayMode;
+}
+
+const ReferencePane: FC<ComparePanesProps> = ({ active, playback, delayMs, overlayMode }) => {
+    const { reference, sync, comparison } = active;
+    const [player] = playback.players;
+    const music = useMusic();
+
+    const overlay = overlayMode !== 'off' && reference.poses && (
+        <SkeletonOverlay
+            track={reference.poses.track}
+            timeMs={playback.timeMs}
+            offsetMs={delayMs}
+            series={comparison?.series ?? null}
+            isMirrored={sync.isMirrored}
+        />
+    );
+
+    return (
+        <VideoPane
+            videoSize={reference}
+            dancerBounds={reference.dancerBounds}
+            isMirrored={sync.isMirrored}
+            picture={<player.View />}
+            overlay={overlay}
+        >
+            <PaneLabel label={t('videos.role.reference')} />
+            <PaneProblem problem={reference.problem} />
+            {music.song && (
+                <PaneCorner>
+                    <MusicButton isPlaying={music.state === 'playing'} onPress={music.toggleSong} />
+                </PaneCorner>
+            )}
+        </VideoPane>
+    );
+};
+
+const MinePane: FC<ComparePanesProps> = ({ active, playback, overlayMode }) => {
+    const { reference, mine, sync, comparison } = active;
+    const [, player] = playback.players;
+    const hasReferencePose = overlayMode === 'referencePose';
+
+    const overlay = overlayMode !== 'off' && mine.poses && (
+        <>
+            {hasReferencePose && reference.poses && (
+                <ReferencePoseOverlay
+                    referenceTrack={reference.poses.track}
+                    mineTrack={mine.poses.track}
+                    sync={sync}
+                    timeMs={playback.timeMs}
+                />
+            )}
+            <SkeletonOverlay
+                track={mine.poses.track}
+                timeMs={playback.timeMs}
+                offsetMs={sync.offsetMs}
+                series={comparison?.series ?? null}
+            />
+        </>
+    );
+
+    return (
+        <VideoPane
+            videoSize={mine}
+            dancerBounds={mine.dancerBounds}
+            picture={<player.View />}
+            overlay={overlay}
+        >
+            <PaneLabel
+                label={joinDetails(t('videos.role.mine'), hasReferencePose && t('compare.ghost'))}
+            />
+            <PaneProblem problem={mine.problem} />
+        </VideoPane>
+    );
+};
+
+export const ComparePanes: FC<ComparePanesProps> = (props) => (
+    <Row gap={1} align="stretch" isFlexible>
+        <ReferencePane {...props} />
+        <MinePane {...props} />
+    </Row>
+);

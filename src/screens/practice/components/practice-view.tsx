@@ -1,0 +1,90 @@
+import { type FC, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/buttons/button';
+import { MusicButton } from '@/components/buttons/music-button';
+import { ToggleButton } from '@/components/buttons/toggle-button';
+import { FailureScreen } from '@/components/feedback/failure-screen';
+import { Header } from '@/components/layout/header';
+import { Screen, ScreenFooter } from '@/components/layout/screen';
+import { Stage } from '@/components/layout/stage';
+import { Timeline } from '@/components/timeline';
+import { Transport } from '@/components/transport';
+import { VideoPane } from '@/components/video-pane';
+import { PaneCorner } from '@/components/video-pane/pane-corner';
+import { useOpenRecording } from '@/hooks/use-open-recording';
+import { usePlayback } from '@/hooks/use-playback';
+import { getMessage, t } from '@/locale';
+import { joinDetails } from '@/locale/format';
+import { getLoopSection } from '@/playback/loop-range';
+import { useMusic } from '@/stores';
+import type { PlayableVideo } from '@/videos/load-video';
+import { getVideoTitle } from '@/videos/names';
+
+export const PracticeView: FC<{ reference: PlayableVideo }> = ({ reference }) => {
+    const { durationMs } = reference;
+    const [isMirrored, setIsMirrored] = useState(false);
+    const music = useMusic();
+    const openRecording = useOpenRecording(reference.id);
+    const { controller, players, timeMs, hasFailed } = usePlayback([reference], {
+        range: { startMs: 0, endMs: durationMs },
+        offsetsMs: [0],
+        startMs: 0,
+    });
+    const [player] = players;
+    const section = getLoopSection(useStore(controller.store, (state) => state.loop));
+
+    if (hasFailed) {
+        return <FailureScreen {...getMessage('playback.failed')} />;
+    }
+
+    return (
+        <Screen>
+            <Header
+                title={getVideoTitle(reference)}
+                subtitle={joinDetails(t('playback.practice'), isMirrored && t('playback.mirrored'))}
+            />
+            <Stage>
+                <VideoPane
+                    videoSize={reference}
+                    dancerBounds={null}
+                    isMirrored={isMirrored}
+                    picture={<player.View />}
+                >
+                    {music.song && (
+                        <PaneCorner>
+                            <MusicButton
+                                isPlaying={music.state === 'playing'}
+                                onPress={music.toggleSong}
+                            />
+                        </PaneCorner>
+                    )}
+                </VideoPane>
+            </Stage>
+            <Timeline
+                controller={controller}
+                timeMs={timeMs}
+                durationMs={durationMs}
+                comparison={null}
+            />
+            <ScreenFooter>
+                <Transport
+                    controller={controller}
+                    viewButton={
+                        <ToggleButton
+                            icon="mirror"
+                            label={t('playback.mirror')}
+                            isOn={isMirrored}
+                            onChange={setIsMirrored}
+                        />
+                    }
+                />
+                <Button
+                    label={t(section ? 'recording.recordPart' : 'recording.record')}
+                    icon="record"
+                    onPress={() => openRecording({ section })}
+                />
+            </ScreenFooter>
+        </Screen>
+    );
+};

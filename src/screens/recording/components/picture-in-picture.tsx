@@ -1,0 +1,114 @@
+import { type FC, type PropsWithChildren, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { Size } from '@/components/use-layout-size';
+import { computeVideoLayout } from '@/components/video-pane/layout';
+import { PaneLabel } from '@/components/video-pane/pane-label';
+import { t } from '@/locale';
+
+import { useCornerDrag } from '../hooks/use-corner-drag';
+import { getDragBounds, getInsetSize } from '../inset-layout';
+import { FramingGuide } from './framing-guide';
+
+const CAMERA_SIZE: Size = { width: 9, height: 16 };
+const INSET_RADIUS = 20;
+
+interface LayerProps extends PropsWithChildren {
+    size: Size;
+    /** Null fills the screen. */
+    position: DerivedValue<{ x: number; y: number }> | null;
+}
+
+interface PictureInPictureProps {
+    referenceSize: Size;
+    referenceView: ReactNode;
+    cameraView: ReactNode;
+}
+
+const styles = StyleSheet.create((theme) => ({
+    container: { ...StyleSheet.absoluteFillObject, zIndex: 0 },
+    insetFrame: {
+        flex: 1,
+        borderWidth: 2,
+        borderRadius: INSET_RADIUS,
+        borderColor: theme.colors.onVideo,
+    },
+}));
+
+const Layer: FC<LayerProps> = ({ size: { width, height }, position, children }) => {
+    const positionStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: position?.get().x ?? 0 }, { translateY: position?.get().y ?? 0 }],
+    }));
+    const insetStyle = position && { zIndex: 1, borderRadius: INSET_RADIUS };
+
+    return (
+        <Animated.View
+            style={[
+                { position: 'absolute', overflow: 'hidden', width, height },
+                insetStyle,
+                positionStyle,
+            ]}
+        >
+            {children}
+        </Animated.View>
+    );
+};
+
+/** Shows one view full screen and the other as a draggable inset. Swapping remounts neither. */
+export const PictureInPicture: FC<PictureInPictureProps> = ({
+    referenceSize,
+    referenceView,
+    cameraView,
+}) => {
+    const screenSize = useSafeAreaFrame();
+    const safeArea = useSafeAreaInsets();
+    const [isSwapped, setIsSwapped] = useState(false);
+    const insetSize = getInsetSize(isSwapped ? CAMERA_SIZE : referenceSize);
+    const { position, panGesture } = useCornerDrag(getDragBounds(screenSize, safeArea, insetSize));
+
+    const insetLayer = { size: insetSize, position };
+    const fullLayer = { size: screenSize, position: null };
+    const [cameraLayer, referenceLayer] = isSwapped
+        ? [insetLayer, fullLayer]
+        : [fullLayer, insetLayer];
+    const referenceLayout = computeVideoLayout(referenceLayer.size, referenceSize, null);
+
+    const tapGesture = Gesture.Tap()
+        .withTestId('inset-tap')
+        .runOnJS(true)
+        .onStart(() => setIsSwapped(!isSwapped));
+
+    return (
+        <View style={styles.container}>
+            <Layer {...cameraLayer}>
+                {cameraView}
+                {!isSwapped && <FramingGuide />}
+            </Layer>
+            <Layer {...referenceLayer}>
+                <View style={{ position: 'absolute', ...referenceLayout }} aria-hidden>
+                    {referenceView}
+                </View>
+            </Layer>
+            <Layer {...insetLayer}>
+                <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
+                    <View
+                        style={styles.insetFrame}
+                        accessible
+                        role="button"
+                        aria-label={t('recording.swapViews')}
+                        accessibilityActions={[{ name: 'activate' }]}
+                        onAccessibilityAction={() => setIsSwapped(!isSwapped)}
+                    >
+                        <PaneLabel
+                            label={t(isSwapped ? 'recording.camera' : 'videos.role.reference')}
+                        />
+                    </View>
+                </GestureDetector>
+            </Layer>
+        </View>
+    );
+};

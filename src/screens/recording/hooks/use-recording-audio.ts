@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/services/context';
+import { useMusic } from '@/stores';
+
+/**
+ * Silences the song and enables the microphone for as long as the calling screen is mounted.
+ * Returns whether the audio session is configured; the camera must not start before that.
+ */
+export function useRecordingAudio(): boolean {
+    const [isConfigured, setIsConfigured] = useState(false);
+    const { audio } = useServices();
+    const { pauseForRecording } = useMusic();
+
+    useEffect(() => {
+        const restoreMusic = pauseForRecording();
+
+        // If the system refuses, as during a call, a take without sound is still useful.
+        Promise.allSettled([audio.setRecordingMode(true)]).then(() => setIsConfigured(true));
+
+        return () => {
+            audio.setRecordingMode(false);
+            restoreMusic();
+        };
+    }, [audio, pauseForRecording]);
+
+    return isConfigured;
+}

@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import type { FC } from 'react';
+
+import { VideoPane } from '@/components/video-pane';
+import { StillSkeletonOverlay } from '@/components/video-pane/skeleton-overlay';
+import { useVideoFrame } from '@/hooks/use-videos';
+import type { ActiveComparison } from '@/stores/comparison';
+import type { VideoRole } from '@/videos/load-pair';
+
+interface MomentFrameProps {
+    active: ActiveComparison;
+    role: VideoRole;
+    /** On the reference's timeline. */
+    tMs: number;
+}
+
+export const MomentFrame: FC<MomentFrameProps> = ({ active, role, tMs }) => {
+    const video = active[role];
+    const offsetMs = role === 'mine' ? active.sync.offsetMs : 0;
+    const imageUri = useVideoFrame(video.uri, tMs + offsetMs);
+
+    const overlay = role === 'mine' && video.poses && (
+        <StillSkeletonOverlay
+            track={video.poses.track}
+            tMs={tMs}
+            offsetMs={offsetMs}
+            series={active.comparison?.series ?? null}
+            strokeWidth={1.5}
+        />
+    );
+
+    return (
+        <VideoPane
+            videoSize={video}
+            dancerBounds={video.dancerBounds}
+            isMirrored={role === 'reference' && active.sync.isMirrored}
+            radius="medium"
+            picture={<Image source={imageUri} style={{ flex: 1 }} />}
+            overlay={overlay}
+        />
+    );
+};
