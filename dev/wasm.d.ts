@@ -1,0 +1,5 @@
+declare module '*.wasm' {
+    const assetModule: number;
+
+    export default assetModule;
+}
