@@ -94,6 +94,7 @@ function measurePose(
             return [
                 [spine.x * outwardSign, 'leanLeft', 'leanRight'],
                 [spine.x * forwardSign, 'leanForward', 'leanBack'],
+                [shoulderLine.y, 'raiseRightShoulder', 'raiseLeftShoulder'],
             ];
     }
 }

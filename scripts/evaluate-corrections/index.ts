@@ -62,7 +62,14 @@ function evaluateCorrections(trackDirectory: string): void {
             ),
         );
 
-        printPassRate(`Rotation of ${label}`, results);
+        printPassRate(
+            `Rotation of ${label}`,
+            results.map((result) => result && result.isRightInFrame),
+        );
+        printPassRate(
+            '  and over the whole fault',
+            results.map((result) => result && result.isRightOverall),
+        );
     }
 
     for (const shiftMs of SECTION_SHIFTS_MS) {

@@ -59,6 +59,14 @@ export interface RotationFault {
     hasJitter?: boolean;
 }
 
+/** Whether the first correction names the fault's part, joint and direction. */
+export interface RotationResult {
+    /** In the frame at the correction's `tMs`, which must lie within the fault. */
+    isRightInFrame: boolean;
+    /** Also when summed over the fault, during which a moving limb can reverse the direction. */
+    isRightOverall: boolean;
+}
+
 export function createSubjects(track: PoseTrack): Subject[] {
     const reference = runTask(prepareTrack(track));
 
@@ -115,17 +123,13 @@ function countVisibleJoints(track: PoseTrack, frameIndex: number): number {
     ).length;
 }
 
-/**
- * Returns whether the first correction lies within the fault and names its part, its joint and a
- * direction that holds both in the reported frame and summed over the fault. Returns null when the
- * part is never in view for long enough, or the rotation takes it out of the frame.
- */
+/** Returns null when the part is never scored for long enough, or is rotated out of the frame. */
 export function runRotationTrial(
     subject: Subject,
     jointName: FaultJointName,
     { angleDeg, durationMs, isRamped, hasJitter }: RotationFault,
     seed: number,
-): boolean | null {
+): RotationResult | null {
     const { original, series } = subject;
     const range = pickScoredRange(series[FAULT_PARTS[jointName]], durationMs, seed);
 
@@ -157,15 +161,16 @@ export function runRotationTrial(
     const [correction] = runPipeline(subject, hasJitter ? addJitter(faulty) : faulty);
 
     if (correction?.part !== FAULT_PARTS[jointName]) {
-        return false;
+        return { isRightInFrame: false, isRightOverall: false };
     }
 
     const travelsPx = frameIndices.map((index) =>
         measureAdvisedTravel({ original, faulty }, index, jointName, correction.correctionType),
     );
-    const reportedTravelPx = travelsPx[frameIndices.indexOf(correction.tMs / SAMPLE_INTERVAL_MS)];
+    const isRightInFrame = travelsPx[frameIndices.indexOf(correction.tMs / SAMPLE_INTERVAL_MS)] > 0;
+    const netTravelPx = travelsPx.reduce((sum, travelPx) => sum + travelPx);
 
-    return reportedTravelPx > 0 && travelsPx.reduce((sum, travelPx) => sum + travelPx) > 0;
+    return { isRightInFrame, isRightOverall: isRightInFrame && netTravelPx > 0 };
 }
 
 /**

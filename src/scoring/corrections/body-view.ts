@@ -29,6 +29,8 @@ const SEGMENTS: Record<SegmentName, { start: JointName; end: JointName; usualLen
  */
 export interface BodyView {
     foreshortenedSegments: SegmentName[];
+    /** The direction of the spine; upright when the hips are out of view. */
+    spineDeg: number;
     /** Where the dancer's left side is; 0 when they are side-on. */
     leftSign: number;
     /** Where the dancer faces when side-on; otherwise 0. */
@@ -36,7 +38,8 @@ export interface BodyView {
 }
 
 export function getBodyView({ joints, directions }: PreparedTrack, frameIndex: number): BodyView {
-    const spineRad = (directions.spine[frameIndex] || 0) / DEGREES_PER_RADIAN;
+    const spineDeg = directions.spine[frameIndex] || 0;
+    const spineRad = spineDeg / DEGREES_PER_RADIAN;
     const getX = (name: JointName): number => joints[name].x[frameIndex];
     const getY = (name: JointName): number => joints[name].y[frameIndex];
     const getUprightX = (name: JointName): number =>
@@ -59,6 +62,7 @@ export function getBodyView({ joints, directions }: PreparedTrack, frameIndex: n
 
     return {
         foreshortenedSegments,
+        spineDeg,
         leftSign: isSideOn ? 0 : Math.sign(leftX - rightX) || 0,
         forwardSign: isSideOn ? Math.sign(getUprightX('nose') - (leftX + rightX) / 2) || 0 : 0,
     };

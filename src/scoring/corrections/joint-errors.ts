@@ -37,6 +37,7 @@ export interface JointError {
      */
     segmentRotationDeg: number;
     /** As in BodyView; `outwardSign` is where the limb's own side of the body is. */
+    spineDeg: number;
     leftSign: number;
     forwardSign: number;
     outwardSign: number;
@@ -50,6 +51,7 @@ export function measureJointErrors(
 ): JointError[] {
     const { reference, mine } = pair;
     const { offsetMs, isMirrored } = pair.comparison;
+    const sideSign = part.startsWith('left') ? 1 : -1;
     const referencePart = isMirrored ? getOppositeName(part) : part;
     const referenceSign = isMirrored ? -1 : 1;
     const referenceSegmentNames = PART_SEGMENT_NAMES[referencePart];
@@ -59,7 +61,7 @@ export function measureJointErrors(
 
     return frameIndices.flatMap((frameIndex, windowIndex) => {
         const mineIndex = frameIndex + Math.round(offsetMs / SAMPLE_INTERVAL_MS);
-        const { foreshortenedSegments, leftSign, forwardSign } = getBodyView(mine, mineIndex);
+        const { foreshortenedSegments, ...orientation } = getBodyView(mine, mineIndex);
         const referenceView = getBodyView(reference, frameIndex);
         const isForeshortened = (angleIndex: number): boolean =>
             foreshortenedSegments.includes(PART_SEGMENT_NAMES[part][angleIndex]) ||
@@ -84,9 +86,8 @@ export function measureJointErrors(
                     Math.min(jointRotationDeg, 0),
                     Math.max(jointRotationDeg, 0),
                 ),
-                leftSign,
-                forwardSign,
-                outwardSign: part.startsWith('left') ? leftSign : -leftSign,
+                ...orientation,
+                outwardSign: sideSign * orientation.leftSign,
             };
         });
 

@@ -47,8 +47,10 @@ function measureLegElevation(error: JointError): number {
     return isSideOn || highestDeg >= MIN_LIFTED_LEG_DEG ? changeDeg : 0;
 }
 
-function measureAbduction({ directionDeg, segmentRotationDeg, outwardSign }: JointError): number {
-    return outwardSign * measureMagnitudeChange(wrapAngle(directionDeg + 90), segmentRotationDeg);
+function measureAbduction(error: JointError): number {
+    const fromScreenLeftDeg = wrapAngle(error.directionDeg - error.spineDeg + 90);
+
+    return error.outwardSign * measureMagnitudeChange(fromScreenLeftDeg, error.segmentRotationDeg);
 }
 
 function measureLeftTilt({ jointRotationDeg, leftSign }: JointError): number {

@@ -134,6 +134,14 @@ test("names the user's own limb when the reference is mirrored", () => {
     });
 });
 
+test('measures in and out against the spine when the user is upside down', () => {
+    const [reference, mine] = [40, 5].map((leftHip) =>
+        mapJoints(createPose({ leftHip }), ({ x, y, c }) => ({ x: 1 - x, y: 1 - y, c })),
+    );
+
+    expect(findCorrection(reference, mine)?.correctionType).toBe('moveLegOut');
+});
+
 test('corrects an arm when the hips are out of view', () => {
     const [reference, mine] = [25, -25].map((leftShoulder) =>
         removeJoints(createPose({ leftShoulder }), { jointNames: ['leftHip', 'rightHip'] }),
