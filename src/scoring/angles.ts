@@ -34,7 +34,9 @@ function subtractAngles(minuends: Float32Array, subtrahends: Float32Array): Floa
 export function* computeAngles(directions: Directions): Task<Angles> {
     const { spine, shoulderLine } = directions;
     // With the hips out of view, the arms are measured against the normal of the shoulder line.
-    const torsoAxis = spine.map((angleDeg, index) => (Number.isNaN(angleDeg) ? shoulderLine[index] : angleDeg));
+    const torsoAxis = spine.map((angleDeg, index) =>
+        Number.isNaN(angleDeg) ? shoulderLine[index] : angleDeg,
+    );
     const armAngles = {
         leftShoulder: subtractAngles(directions.leftUpperArm, torsoAxis),
         rightShoulder: subtractAngles(directions.rightUpperArm, torsoAxis),

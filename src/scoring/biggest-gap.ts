@@ -1,4 +1,4 @@
-import { SAMPLE_FPS, SAMPLE_INTERVAL_MS } from './pose-track';
+import { SAMPLE_FPS } from './pose-track';
 import { isScored } from './score-series';
 
 /** Half of the 1 s window, in frames. */
@@ -10,9 +10,12 @@ const TIE_TOLERANCE = 0.01;
 
 /** Catches the glitches that track repair cannot tell from fast movement. */
 function removeGlitches(scores: Float32Array): Float32Array {
+    const getNeighbour = (index: number, step: number): number =>
+        scores[isScored(scores[index + step]) ? index + step : index + 2 * step];
+
     return scores.map((score, index) => {
-        const previous = scores[index - 1];
-        const next = scores[index + 1];
+        const previous = getNeighbour(index, -1);
+        const next = getNeighbour(index, 1);
         const isSupported = previous < score + MIN_GLITCH_DEPTH || next < score + MIN_GLITCH_DEPTH;
 
         return isSupported || !isScored(score) ? score : Math.min(previous, next);
@@ -36,11 +39,12 @@ function sumWindows(values: Float32Array): Float32Array {
  * Returns the centre of the lowest 1 s moving average of `overall`, among windows with at least
  * half their frames scored. Of a run of equal averages it returns the middle.
  */
-export function findWorstTMs(overall: Float32Array): number | null {
+export function findWorstFrameIndex(overall: Float32Array): number | null {
     const scores = removeGlitches(overall);
     const scoreSums = sumWindows(scores.map((score) => score || 0));
     const averages = sumWindows(scores.map((score) => (isScored(score) ? 1 : 0))).map(
-        (scoredCount, index) => (scoredCount >= WINDOW_RADIUS ? scoreSums[index] / scoredCount : Infinity),
+        (scoredCount, index) =>
+            scoredCount >= WINDOW_RADIUS ? scoreSums[index] / scoredCount : Infinity,
     );
     const tieLimit = Math.min(...averages) + TIE_TOLERANCE;
     const firstIndex = averages.findIndex((average) => average < tieLimit);
@@ -50,5 +54,5 @@ export function findWorstTMs(overall: Float32Array): number | null {
         lastIndex++;
     }
 
-    return firstIndex < 0 ? null : Math.ceil((firstIndex + lastIndex) / 2) * SAMPLE_INTERVAL_MS;
+    return firstIndex < 0 ? null : Math.ceil((firstIndex + lastIndex) / 2);
 }

@@ -26,8 +26,18 @@ export function getDancerBounds({ track, joints, torsoLength }: PreparedTrack): 
 
     const trajectories = Object.values(joints);
     const margin = MARGIN * torsoLength;
-    const [left, right] = getExtent(trajectories.map(({ x }) => x), margin, track.width / track.height);
-    const [top, bottom] = getExtent(trajectories.map(({ y }) => y), margin, 1);
+    const [left, right] = getExtent(
+        trajectories.map(({ x }) => x),
+        margin,
+        track.width / track.height,
+    );
+    const [top, bottom] = getExtent(
+        trajectories.map(({ y }) => y),
+        margin,
+        1,
+    );
 
-    return right > left && bottom > top ? { x: left, y: top, width: right - left, height: bottom - top } : null;
+    return right > left && bottom > top
+        ? { x: left, y: top, width: right - left, height: bottom - top }
+        : null;
 }

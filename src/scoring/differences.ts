@@ -1,10 +1,11 @@
 import { type Angles, computeAngles } from './angles';
 import { type Directions, SEGMENT_NAMES, type SegmentName } from './directions';
+import { wrapAngle, wrapLineAngle } from './math';
 import { SAMPLE_INTERVAL_MS } from './pose-track';
 import type { PreparedTrack } from './prepare-track';
-import { createRecord } from './records';
+import { buildRecord } from './records';
 import { getOppositeName } from './sides';
-import { runTask } from './task';
+import { runTask, type Task } from './task';
 import type { Sync } from './types';
 
 export type FramePairing = Pick<Sync, 'offsetMs' | 'isMirrored'>;
@@ -26,28 +27,40 @@ export function createDifferenceReader(
     const nearLag = Math.round(lag);
     const farLag = nearLag + Math.sign(lag - nearLag);
     const farWeight = Math.abs(lag - nearLag);
-    // The shoulder line is undirected, so it repeats every half turn.
-    const period = segmentName === 'shoulderLine' ? 180 : 360;
-    const wrapDifference = (angleDeg: number): number => ((angleDeg + 2.5 * period) % period) - period / 2;
+    const wrapDifference = segmentName === 'shoulderLine' ? wrapLineAngle : wrapAngle;
 
     return (frameIndex) => {
         const nearValue = mineValues[frameIndex + nearLag];
-        const step = farWeight && (wrapDifference(mineValues[frameIndex + farLag] - nearValue) || 0);
+        const step =
+            farWeight && (wrapDifference(mineValues[frameIndex + farLag] - nearValue) || 0);
 
-        return wrapDifference(nearValue + farWeight * step - referenceSign * referenceValues[frameIndex]);
+        return wrapDifference(
+            nearValue + farWeight * step - referenceSign * referenceValues[frameIndex],
+        );
     };
+}
+
+export function* subtractPoses(
+    reference: Directions,
+    mine: Directions,
+    pairing: FramePairing,
+): Task<Angles> {
+    const frameIndices = reference.spine.map((_, frameIndex) => frameIndex);
+    const directionDifferences = yield* buildRecord(SEGMENT_NAMES, (name) =>
+        frameIndices.map(createDifferenceReader(reference, mine, name, pairing)),
+    );
+
+    return yield* computeAngles(directionDifferences);
 }
 
 /**
  * Returns Mine's angles minus those of the reference, mirrored if `pairing` says so: one value per
  * reference frame, named by the user's sides, NaN where either video lacks the angle.
  */
-export function computeAngleDifferences(reference: PreparedTrack, mine: PreparedTrack, pairing: FramePairing): Angles {
-    const directionDifferences = createRecord(SEGMENT_NAMES, (name) => {
-        const readDifference = createDifferenceReader(reference.directions, mine.directions, name, pairing);
-
-        return reference.directions[name].map((_, frameIndex) => readDifference(frameIndex));
-    });
-
-    return runTask(computeAngles(directionDifferences));
+export function computeAngleDifferences(
+    reference: PreparedTrack,
+    mine: PreparedTrack,
+    pairing: FramePairing,
+): Angles {
+    return runTask(subtractPoses(reference.directions, mine.directions, pairing));
 }

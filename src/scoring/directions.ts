@@ -1,5 +1,5 @@
 import type { FrameRange } from './frame-range';
-import { DEGREES_PER_RADIAN } from './math';
+import { DEGREES_PER_RADIAN, wrapLineAngle } from './math';
 import { buildRecord, createRecord } from './records';
 import type { Task } from './task';
 import { computeMidpoints, type Trajectories, type Trajectory } from './trajectories';
@@ -28,7 +28,10 @@ export type SegmentName = (typeof SEGMENT_NAMES)[number];
 export type Directions = Record<SegmentName, Float32Array>;
 
 function computeDirection({ x, y }: Trajectory, { x: endX, y: endY }: Trajectory): Float32Array {
-    return x.map((startX, index) => Math.atan2(endX[index] - startX, endY[index] - y[index]) * DEGREES_PER_RADIAN);
+    return x.map(
+        (startX, index) =>
+            Math.atan2(endX[index] - startX, endY[index] - y[index]) * DEGREES_PER_RADIAN,
+    );
 }
 
 export function* computeDirections(joints: Trajectories): Task<Directions> {
@@ -53,10 +56,13 @@ export function* computeDirections(joints: Trajectories): Task<Directions> {
 
     return {
         ...directions,
-        shoulderLine: directions.shoulderLine.map((angleDeg) => ((angleDeg + 180) % 180) - 90),
+        shoulderLine: directions.shoulderLine.map((angleDeg) => wrapLineAngle(angleDeg - 90)),
     };
 }
 
-export function sliceDirections(directions: Directions, { startIndex, endIndex }: FrameRange): Directions {
+export function sliceDirections(
+    directions: Directions,
+    { startIndex, endIndex }: FrameRange,
+): Directions {
     return createRecord(SEGMENT_NAMES, (name) => directions[name].subarray(startIndex, endIndex));
 }

@@ -5,6 +5,7 @@ export { getDancerBounds } from './dancer-bounds';
 export { computeAngleDifferences, type FramePairing } from './differences';
 export { type Directions, SEGMENT_NAMES, type SegmentName } from './directions';
 export * from './math';
+export * from './orient-reference';
 export * from './pose-track';
 export * from './prepare-track';
 export * from './resample';

@@ -8,7 +8,14 @@ export function clamp(value: number, min: number, max: number): number {
 
 /** Returns the equivalent angle from -180 to 180 degrees. */
 export function wrapAngle(angleDeg: number): number {
-    return angleDeg - 360 * Math.round(angleDeg / 360);
+    return angleDeg > 180 || angleDeg < -180
+        ? angleDeg - 360 * Math.round(angleDeg / 360)
+        : angleDeg;
+}
+
+/** Returns the equivalent angle of an undirected line, from -90 to 90 degrees. */
+export function wrapLineAngle(angleDeg: number): number {
+    return wrapAngle(2 * angleDeg) / 2;
 }
 
 /** Ignores NaN values; returns NaN when there is no other. */
@@ -49,7 +56,9 @@ export function findMaxBy<Item>(items: readonly Item[], getValue: (item: Item) =
 }
 
 /** Returns a function that sums `values` from `startIndex` up to `endIndex` in constant time. */
-export function createRangeSum(values: Float32Array): (startIndex: number, endIndex: number) => number {
+export function createRangeSum(
+    values: Float32Array,
+): (startIndex: number, endIndex: number) => number {
     const prefixSums = new Float64Array(values.length + 1);
     let total = 0;
 
@@ -59,5 +68,6 @@ export function createRangeSum(values: Float32Array): (startIndex: number, endIn
     });
 
     // The range may extend past either end of `values`.
-    return (startIndex, endIndex) => (prefixSums[endIndex] ?? total) - (prefixSums[startIndex] ?? 0);
+    return (startIndex, endIndex) =>
+        (prefixSums[endIndex] ?? total) - (prefixSums[startIndex] ?? 0);
 }

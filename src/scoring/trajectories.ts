@@ -52,8 +52,17 @@ export function computeMidpoints(first: Trajectory, second: Trajectory): Traject
     return { x: computeMeans(first.x, second.x), y: computeMeans(first.y, second.y) };
 }
 
+/** Returns how far `left` is to the screen right of `right`: positive when facing the camera. */
+export function computeSeparations(left: Trajectory, { x: rightX }: Trajectory): Float32Array {
+    return left.x.map((leftX, index) => leftX - rightX[index]);
+}
+
 /** Returns how far the point moves between two frames. */
-export function getDisplacement({ x, y }: Trajectory, startIndex: number, endIndex: number): number {
+export function getDisplacement(
+    { x, y }: Trajectory,
+    startIndex: number,
+    endIndex: number,
+): number {
     return Math.hypot(x[endIndex] - x[startIndex], y[endIndex] - y[startIndex]);
 }
 

@@ -1,2 +1,3 @@
 export * from './generators';
+export * from './scoring';
 export * from './transforms';

@@ -10,10 +10,15 @@ import {
     type Joints,
     type PoseFrame,
     type PoseTrack,
+    SAMPLE_FPS,
     SAMPLE_INTERVAL_MS,
     setFrameJoints,
     type TimeRange,
 } from '@/scoring';
+
+import { hashToUnit } from './generators';
+
+const JITTER_PX = 4;
 
 const DISTAL_JOINT_NAMES: Partial<Record<JointName | 'torso', JointName[]>> = {
     leftShoulder: ['leftElbow', 'leftWrist'],
@@ -139,4 +144,50 @@ export function removeJoints(
         (joint, name) => (jointNames.includes(name) ? undefined : joint),
         range,
     );
+}
+
+/** Scales the dancer about the centre of the frame, then moves them by fractions of the frame. */
+export function moveDancer(
+    track: PoseTrack,
+    {
+        scale = 1,
+        deltaX = 0,
+        deltaY = 0,
+        ...range
+    }: { scale?: number; deltaX?: number; deltaY?: number } & OptionalRange,
+): PoseTrack {
+    return mapJoints(
+        track,
+        ({ x, y, c }) => ({
+            x: 0.5 + (x - 0.5) * scale + deltaX,
+            y: 0.5 + (y - 0.5) * scale + deltaY,
+            c,
+        }),
+        range,
+    );
+}
+
+/** Adds a detector's noise: up to JITTER_PX on each axis, independently for each joint and frame. */
+export function addJitter(track: PoseTrack, seed = 1): PoseTrack {
+    return mapJoints(track, ({ x, y, c }, jointName, { tMs }) => {
+        const getNoisePx = (axis: number) =>
+            JITTER_PX * hashToUnit(seed, tMs, JOINT_NAMES.indexOf(jointName), axis);
+
+        return { x: x + getNoisePx(0) / track.width, y: y + getNoisePx(1) / track.height, c };
+    });
+}
+
+/** Returns the text of a track file, with four decimals a value. */
+export function serialiseTrack(track: PoseTrack): string {
+    const { width, height, durationMs } = track;
+
+    return JSON.stringify(
+        { width, height, durationMs, sampleFps: SAMPLE_FPS, frames: getFrames(track) },
+        (_, value) => (typeof value === 'number' ? Number(value.toFixed(4)) : value),
+    );
+}
+
+/** Removes the hips and legs, as in a video framed from the waist up. */
+export function removeLowerBody(track: PoseTrack): PoseTrack {
+    return removeJoints(track, { jointNames: JOINT_NAMES.slice(JOINT_NAMES.indexOf('leftHip')) });
 }

@@ -38,28 +38,47 @@ function findLocalMaxima(values: Float32Array): number[] {
 }
 
 /** Returns every positive local maximum of the correlation, in both mirror states, strongest first. */
-export function* findPeaks(reference: Motion, mine: Motion, { minLag, maxLag }: LagRange): Task<Peak[]> {
+export function* findPeaks(
+    reference: Motion,
+    mine: Motion,
+    { minLag, maxLag }: LagRange,
+): Task<Peak[]> {
     const referenceCount = reference.energies.length;
     const mineCount = mine.energies.length;
-    const binSize = clamp(Math.ceil(Math.min(referenceCount, mineCount) / FRAME_COUNT_PER_BIN_FRAME), 1, MAX_BIN_SIZE);
+    const binSize = clamp(
+        Math.ceil(Math.min(referenceCount, mineCount) / FRAME_COUNT_PER_BIN_FRAME),
+        1,
+        MAX_BIN_SIZE,
+    );
     // Lags outside the range are never read, so the circular correlation may wrap them together.
-    const paddedCount = Math.max(referenceCount + Math.max(maxLag, 0), mineCount - Math.min(minLag, 0));
+    const paddedCount = Math.max(
+        referenceCount + Math.max(maxLag, 0),
+        mineCount - Math.min(minLag, 0),
+    );
     const readProduct = yield* crossCorrelate(reference, mine, binSize, paddedCount / binSize);
 
     yield;
 
     const sumReferenceEnergy = createRangeSum(reference.energies);
     const sumMineEnergy = createRangeSum(mine.energies);
-    const lags = listFrameIndices({ startIndex: minLag, endIndex: maxLag + 1 }).filter((lag) => lag % binSize === 0);
+    const lags = listFrameIndices({ startIndex: minLag, endIndex: maxLag + 1 }).filter(
+        (lag) => lag % binSize === 0,
+    );
     const norms = Float32Array.from(lags, (lag) =>
-        Math.sqrt(sumReferenceEnergy(-lag, mineCount - lag) + sumMineEnergy(lag, referenceCount + lag) + MIN_ENERGY),
+        Math.sqrt(
+            sumReferenceEnergy(-lag, mineCount - lag) +
+                sumMineEnergy(lag, referenceCount + lag) +
+                MIN_ENERGY,
+        ),
     );
     const peaks: Peak[] = [];
 
     for (const isMirrored of [false, true]) {
         yield;
 
-        const strengths = norms.map((norm, index) => readProduct(lags[index] / binSize, isMirrored) / norm);
+        const strengths = norms.map(
+            (norm, index) => readProduct(lags[index] / binSize, isMirrored) / norm,
+        );
 
         for (const index of findLocalMaxima(strengths)) {
             peaks.push({ lag: lags[index], isMirrored, strength: strengths[index] });

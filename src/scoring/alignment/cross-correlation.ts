@@ -23,7 +23,12 @@ function computeSpectrum(fft: FFT, { x, y }: MotionChannel, binSize: number): Co
 }
 
 /** Adds `mine` × the conjugate of `reference`, the spectrum of their correlation, to `sum`. */
-function addCrossSpectrum(sum: ComplexArray, reference: ComplexArray, mine: ComplexArray, isMirrored: boolean): void {
+function addCrossSpectrum(
+    sum: ComplexArray,
+    reference: ComplexArray,
+    mine: ComplexArray,
+    isMirrored: boolean,
+): void {
     const { length } = sum;
     // Conjugating a signal conjugates its spectrum and reverses its frequencies.
     const imaginarySign = isMirrored ? 1 : -1;
@@ -53,7 +58,10 @@ export function* crossCorrelate(
     const fftSize = 2 ** Math.ceil(Math.log2(Math.max(binCount, 2)));
     const fft = new FFT(fftSize);
     const referenceSpectra: ComplexArray[] = [];
-    const [directSpectrum, mirroredSpectrum, direct, mirrored] = Array.from({ length: 4 }, () => new Float64Array(2 * fftSize));
+    const [directSpectrum, mirroredSpectrum, direct, mirrored] = Array.from(
+        { length: 4 },
+        () => new Float64Array(2 * fftSize),
+    );
 
     for (const channel of reference.channels) {
         yield;
@@ -74,5 +82,6 @@ export function* crossCorrelate(
     yield;
     fft.inverseTransform(mirrored, mirroredSpectrum);
 
-    return (binLag, isMirrored) => (isMirrored ? mirrored : direct)[2 * ((binLag + fftSize) % fftSize)];
+    return (binLag, isMirrored) =>
+        (isMirrored ? mirrored : direct)[2 * ((binLag + fftSize) % fftSize)];
 }

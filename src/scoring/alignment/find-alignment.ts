@@ -26,7 +26,8 @@ export interface AlignmentOptions {
 
 /** Shrinks `range` until its first and last frames show the dancer. */
 function trimEmptyFrames(directions: Directions, { startIndex, endIndex }: FrameRange): FrameRange {
-    const isEmpty = (index: number): boolean => !SEGMENT_NAMES.some((name) => Number.isFinite(directions[name][index]));
+    const isEmpty = (index: number): boolean =>
+        !SEGMENT_NAMES.some((name) => Number.isFinite(directions[name][index]));
 
     while (startIndex < endIndex && isEmpty(startIndex)) {
         startIndex++;
@@ -38,12 +39,22 @@ function trimEmptyFrames(directions: Directions, { startIndex, endIndex }: Frame
     return { startIndex, endIndex };
 }
 
-function getSearchedRange({ directions, track }: PreparedTrack, section?: TimeRange | null): FrameRange {
-    return trimEmptyFrames(directions, getFrameRange(section ?? { startMs: 0, endMs: track.durationMs }));
+function getSearchedRange(
+    { directions, track }: PreparedTrack,
+    section?: TimeRange | null,
+): FrameRange {
+    return trimEmptyFrames(
+        directions,
+        getFrameRange(section ?? { startMs: 0, endMs: track.durationMs }),
+    );
 }
 
 /** Searches the lags at which at least half of the shorter video overlaps the other. */
-function* searchLags(reference: PreparedTrack, mine: PreparedTrack, { expectedOffsetMs, section }: AlignmentOptions): Task<Match | null> {
+function* searchLags(
+    reference: PreparedTrack,
+    mine: PreparedTrack,
+    { expectedOffsetMs, section }: AlignmentOptions,
+): Task<Match | null> {
     const referenceRange = getSearchedRange(reference, section);
     const mineRange = getSearchedRange(mine);
     const referenceDirections = sliceDirections(reference.directions, referenceRange);
@@ -62,23 +73,38 @@ function* searchLags(reference: PreparedTrack, mine: PreparedTrack, { expectedOf
     return match && { ...match, offsetMs: match.offsetMs + sliceOffsetMs };
 }
 
-function* findMatch(reference: PreparedTrack, mine: PreparedTrack, options: AlignmentOptions): Task<Match | null> {
+function* findMatch(
+    reference: PreparedTrack,
+    mine: PreparedTrack,
+    options: AlignmentOptions,
+): Task<Match | null> {
     const movementMatch = yield* searchLags(reference, mine, options);
 
     if (movementMatch && movementMatch.confidence >= CERTAIN_MOVEMENT_CONFIDENCE) {
         return movementMatch;
     }
 
-    const referenceRange = getSearchedRange(reference, options.section);
+    const { expectedOffsetMs, section } = options;
+    const mineSection = section && {
+        startMs: section.startMs + expectedOffsetMs,
+        endMs: section.endMs + expectedOffsetMs,
+    };
+    const referenceRange = getSearchedRange(reference, section);
     const areBothHeld =
         (yield* isHeldPose(reference, referenceRange, REFERENCE_OUT_OF_POSE_FRACTION)) &&
-        (yield* isHeldPose(mine, getSearchedRange(mine), MINE_OUT_OF_POSE_FRACTION));
+        (yield* isHeldPose(mine, getSearchedRange(mine, mineSection), MINE_OUT_OF_POSE_FRACTION));
 
-    return areBothHeld ? matchHeldPose(reference.directions, mine.directions, options.expectedOffsetMs) : movementMatch;
+    return areBothHeld
+        ? matchHeldPose(reference.directions, mine.directions, expectedOffsetMs)
+        : movementMatch;
 }
 
 /** Finds the offset and mirror state under which the two videos show the same movement or pose. */
-export function* findAlignment(reference: PreparedTrack, mine: PreparedTrack, options: AlignmentOptions): Task<Alignment> {
+export function* findAlignment(
+    reference: PreparedTrack,
+    mine: PreparedTrack,
+    options: AlignmentOptions,
+): Task<Alignment> {
     const match = yield* findMatch(reference, mine, options);
     const minConfidence = options.section ? MIN_SECTION_CONFIDENCE : MIN_CONFIDENCE;
 
@@ -86,5 +112,10 @@ export function* findAlignment(reference: PreparedTrack, mine: PreparedTrack, op
         return { ...match, isAligned: true };
     }
 
-    return { offsetMs: options.expectedOffsetMs, isMirrored: false, isAligned: false, confidence: match?.confidence ?? 0 };
+    return {
+        offsetMs: options.expectedOffsetMs,
+        isMirrored: false,
+        isAligned: false,
+        confidence: match?.confidence ?? 0,
+    };
 }

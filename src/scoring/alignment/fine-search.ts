@@ -14,21 +14,38 @@ export interface CorrelationPeak extends Candidate {
     sharedFrameCount: number;
 }
 
-function filterSharedFrames(reference: Motion, mine: Motion, lag: number, frameIndices: number[]): number[] {
-    return frameIndices.filter((index) => reference.visibilities[index] && mine.visibilities[index + lag]);
+function filterSharedFrames(
+    reference: Motion,
+    mine: Motion,
+    lag: number,
+    frameIndices: number[],
+): number[] {
+    return frameIndices.filter(
+        (index) => reference.visibilities[index] && mine.visibilities[index + lag],
+    );
 }
 
-function computeCorrelation(reference: Motion, mine: Motion, { lag, isMirrored }: Candidate, sampledIndices: number[]): number {
+function computeCorrelation(
+    reference: Motion,
+    mine: Motion,
+    { lag, isMirrored }: Candidate,
+    sampledIndices: number[],
+): number {
     const frameIndices = filterSharedFrames(reference, mine, lag, sampledIndices);
     const referenceSign = isMirrored ? -1 : 1;
-    const energy = frameIndices.reduce((sum, index) => sum + reference.energies[index] + mine.energies[index + lag], MIN_ENERGY);
+    const energy = frameIndices.reduce(
+        (sum, index) => sum + reference.energies[index] + mine.energies[index + lag],
+        MIN_ENERGY,
+    );
     let product = 0;
 
     mine.channels.forEach(({ x: mineX, y: mineY }, channelIndex) => {
-        const { x, y } = reference.channels[isMirrored ? reference.oppositeIndices[channelIndex] : channelIndex];
+        const { x, y } =
+            reference.channels[isMirrored ? reference.oppositeIndices[channelIndex] : channelIndex];
 
         product += frameIndices.reduce(
-            (sum, index) => sum + referenceSign * x[index] * mineX[index + lag] + y[index] * mineY[index + lag],
+            (sum, index) =>
+                sum + referenceSign * x[index] * mineX[index + lag] + y[index] * mineY[index + lag],
             0,
         );
     });
@@ -38,17 +55,26 @@ function computeCorrelation(reference: Motion, mine: Motion, { lag, isMirrored }
 
 /** Returns the correlation of `motion` with itself one frame later. */
 export function computeAutocorrelation(motion: Motion): number {
-    const sampledIndices = sampleFrames({ startIndex: 0, endIndex: motion.energies.length }, MAX_SAMPLE_COUNT);
+    const sampledIndices = sampleFrames(
+        { startIndex: 0, endIndex: motion.energies.length },
+        MAX_SAMPLE_COUNT,
+    );
 
     return computeCorrelation(motion, motion, { lag: 1, isMirrored: false }, sampledIndices);
 }
 
 /** Climbs from `candidate` to the nearest maximum of the correlation at the full frame rate. */
-export function refinePeak(reference: Motion, mine: Motion, candidate: Candidate, { minLag, maxLag }: LagRange): CorrelationPeak {
+export function refinePeak(
+    reference: Motion,
+    mine: Motion,
+    candidate: Candidate,
+    { minLag, maxLag }: LagRange,
+): CorrelationPeak {
     const { isMirrored } = candidate;
     const overlap = getFrameOverlap(reference.energies.length, mine.energies.length, candidate.lag);
     const sampledIndices = sampleFrames(overlap, MAX_SAMPLE_COUNT);
-    const correlateAt = (lag: number): number => computeCorrelation(reference, mine, { lag, isMirrored }, sampledIndices);
+    const correlateAt = (lag: number): number =>
+        computeCorrelation(reference, mine, { lag, isMirrored }, sampledIndices);
     let { lag } = candidate;
     let [previous, current, next] = [lag - 1, lag, lag + 1].map(correlateAt);
 
@@ -70,6 +96,9 @@ export function refinePeak(reference: Motion, mine: Motion, candidate: Candidate
         isMirrored,
         lagFraction,
         correlation: current + ((next - previous) * lagFraction) / 4,
-        sharedFrameCount: (getRangeLength(overlap) * filterSharedFrames(reference, mine, lag, sampledIndices).length) / sampledIndices.length,
+        sharedFrameCount:
+            (getRangeLength(overlap) *
+                filterSharedFrames(reference, mine, lag, sampledIndices).length) /
+            sampledIndices.length,
     };
 }

@@ -22,7 +22,10 @@ export function* isHeldPose(
         for (const axis of ['x', 'y'] as const) {
             const origins = joints.leftShoulder[axis];
             const positions = joint[axis].map((position, index) => position - origins[index]);
-            const [low, high] = computeQuantiles(positions.subarray(startIndex, endIndex), [ignoredFraction, 1 - ignoredFraction]);
+            const [low, high] = computeQuantiles(positions.subarray(startIndex, endIndex), [
+                ignoredFraction,
+                1 - ignoredFraction,
+            ]);
 
             if (high - low > MAX_JOINT_SPREAD * torsoLength) {
                 return false;
@@ -31,7 +34,8 @@ export function* isHeldPose(
         yield;
     }
 
-    return true;
+    // Without shoulders there is no torso length, and nothing was measured.
+    return torsoLength > 0;
 }
 
 /** A held pose looks the same at every offset, so only the mirror state is searched. */
@@ -42,5 +46,9 @@ export function matchHeldPose(reference: Directions, mine: Directions, offsetMs:
     const isMirrored = mirroredDeg + MIRROR_PENALTY_DEG < directDeg;
     const differenceRatio = (isMirrored ? mirroredDeg : directDeg) / MAX_POSE_DIFFERENCE_DEG;
 
-    return { offsetMs, isMirrored, confidence: MIN_CONFIDENCE * Math.max(2 - differenceRatio, 0) || 0 };
+    return {
+        offsetMs,
+        isMirrored,
+        confidence: MIN_CONFIDENCE * Math.max(2 - differenceRatio, 0) || 0,
+    };
 }

@@ -34,7 +34,10 @@ function findVisibleSegments(directions: Directions): SegmentName[] {
     const counts = SEGMENT_NAMES.map((name) => directions[name].filter(Number.isFinite).length);
     const minCount = MIN_VISIBLE_RATIO * Math.max(...counts);
 
-    return SEGMENT_NAMES.filter((_, index) => counts[index] > minCount).flatMap((name) => [name, getOppositeName(name)]);
+    return SEGMENT_NAMES.filter((_, index) => counts[index] > minCount).flatMap((name) => [
+        name,
+        getOppositeName(name),
+    ]);
 }
 
 /** Returns the segments that both videos show on at least one side. */
@@ -45,11 +48,16 @@ export function* findSharedSegments(reference: Directions, mine: Directions): Ta
 
     const mineNames = findVisibleSegments(mine);
 
-    return SEGMENT_NAMES.filter((name) => referenceNames.includes(name) && mineNames.includes(name));
+    return SEGMENT_NAMES.filter(
+        (name) => referenceNames.includes(name) && mineNames.includes(name),
+    );
 }
 
 /** Appends the deviation of a segment's unit vector from its own moving mean to `motion`. */
-function addChannel({ channels, energies, visibilities }: Motion, directionsDeg: Float32Array): void {
+function addChannel(
+    { channels, energies, visibilities }: Motion,
+    directionsDeg: Float32Array,
+): void {
     const x = new Float32Array(directionsDeg.length);
     const y = new Float32Array(directionsDeg.length);
     const firstRad = (directionsDeg.find(Number.isFinite) ?? 0) / DEGREES_PER_RADIAN;

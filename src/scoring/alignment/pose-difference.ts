@@ -13,7 +13,10 @@ const MAX_DIFFERENCE_RATIO = 0.98;
 function sampleOverlap(reference: Directions, mine: Directions, offsetMs: number): number[] {
     const lag = Math.round(offsetMs / SAMPLE_INTERVAL_MS);
 
-    return sampleFrames(getFrameOverlap(reference.spine.length, mine.spine.length, lag), MAX_SAMPLE_COUNT);
+    return sampleFrames(
+        getFrameOverlap(reference.spine.length, mine.spine.length, lag),
+        MAX_SAMPLE_COUNT,
+    );
 }
 
 /** Returns the mean absolute difference of the segment directions; NaN when none is in both videos. */
@@ -24,7 +27,9 @@ export function computePoseDifferenceDeg(
     frameIndices = sampleOverlap(reference, mine, pairing.offsetMs),
 ): number {
     const segmentDifferences = SEGMENT_NAMES.map((name) =>
-        computeMean(frameIndices.map(createDifferenceReader(reference, mine, name, pairing)).map(Math.abs)),
+        computeMean(
+            frameIndices.map(createDifferenceReader(reference, mine, name, pairing)).map(Math.abs),
+        ),
     );
 
     return computeMean(segmentDifferences);
@@ -34,7 +39,11 @@ export function computePoseDifferenceDeg(
  * Moves `offsetMs` to the nearby minimum of the pose difference. Unlike the correlation's peak,
  * that minimum stays with the majority of the frames when a few of them are late.
  */
-export function* refineOffsetMs(reference: Directions, mine: Directions, pairing: FramePairing): Task<number> {
+export function* refineOffsetMs(
+    reference: Directions,
+    mine: Directions,
+    pairing: FramePairing,
+): Task<number> {
     const frameIndices = sampleOverlap(reference, mine, pairing.offsetMs);
     let bestOffsetMs = pairing.offsetMs;
     let bestDifferenceDeg = computePoseDifferenceDeg(reference, mine, pairing, frameIndices);
@@ -42,7 +51,12 @@ export function* refineOffsetMs(reference: Directions, mine: Directions, pairing
     for (const stepMs of REFINEMENT_STEPS_MS) {
         yield;
         for (const offsetMs of [bestOffsetMs - stepMs, bestOffsetMs + stepMs]) {
-            const differenceDeg = computePoseDifferenceDeg(reference, mine, { ...pairing, offsetMs }, frameIndices);
+            const differenceDeg = computePoseDifferenceDeg(
+                reference,
+                mine,
+                { ...pairing, offsetMs },
+                frameIndices,
+            );
 
             if (differenceDeg < MAX_DIFFERENCE_RATIO * bestDifferenceDeg) {
                 bestOffsetMs = offsetMs;

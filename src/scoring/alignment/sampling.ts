@@ -3,7 +3,11 @@ import { type FrameRange, getRangeLength } from '../frame-range';
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Returns the reference frames that have a partner among Mine's frames at `lag`. */
-export function getFrameOverlap(referenceCount: number, mineCount: number, lag: number): FrameRange {
+export function getFrameOverlap(
+    referenceCount: number,
+    mineCount: number,
+    lag: number,
+): FrameRange {
     return { startIndex: Math.max(-lag, 0), endIndex: Math.min(referenceCount, mineCount - lag) };
 }
 
@@ -17,6 +21,7 @@ export function sampleFrames(range: FrameRange, maxCount: number): number[] {
 
     return Array.from(
         { length: sampleCount },
-        (_, index) => range.startIndex + Math.floor((index + ((index * GOLDEN_RATIO) % 1)) * spacing),
+        (_, index) =>
+            range.startIndex + Math.floor((index + ((index * GOLDEN_RATIO) % 1)) * spacing),
     );
 }

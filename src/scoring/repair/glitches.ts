@@ -27,7 +27,10 @@ const ADJACENT_JOINT_NAMES: Record<JointName, JointName> = {
 
 /** Distance from the midpoint of the positions in the previous and the next frame. */
 function getDeviation({ x, y }: Trajectory, index: number): number {
-    return Math.hypot(x[index] - (x[index - 1] + x[index + 1]) / 2, y[index] - (y[index - 1] + y[index + 1]) / 2);
+    return Math.hypot(
+        x[index] - (x[index - 1] + x[index + 1]) / 2,
+        y[index] - (y[index - 1] + y[index + 1]) / 2,
+    );
 }
 
 /** Real hits and kicks also go out and back, but the joint is fast in the frames around them. */
@@ -41,22 +44,41 @@ function isIsolated(joint: Trajectory, index: number): boolean {
     return getDeviation(joint, index) > MIN_GLITCH_TO_STEP_RATIO * surroundingStep;
 }
 
-function isStretched(joint: Trajectory, adjacentJoint: Trajectory, index: number, torsoLength: number): boolean {
+function isStretched(
+    joint: Trajectory,
+    adjacentJoint: Trajectory,
+    index: number,
+    torsoLength: number,
+): boolean {
     const [previousLength, length, nextLength] = [index - 1, index, index + 1].map((frameIndex) =>
-        Math.hypot(joint.x[frameIndex] - adjacentJoint.x[frameIndex], joint.y[frameIndex] - adjacentJoint.y[frameIndex]),
+        Math.hypot(
+            joint.x[frameIndex] - adjacentJoint.x[frameIndex],
+            joint.y[frameIndex] - adjacentJoint.y[frameIndex],
+        ),
     );
 
-    return length > Math.max(MIN_STRETCHED_LENGTH * torsoLength, MIN_STRETCH_RATIO * Math.max(previousLength, nextLength));
+    return (
+        length >
+        Math.max(
+            MIN_STRETCHED_LENGTH * torsoLength,
+            MIN_STRETCH_RATIO * Math.max(previousLength, nextLength),
+        )
+    );
 }
 
 /** Interpolates over single frames in which `jointName` jumps away. Returns their indices. */
-export function repairGlitches(joints: Trajectories, jointName: JointName, torsoLength: number): number[] {
+export function repairGlitches(
+    joints: Trajectories,
+    jointName: JointName,
+    torsoLength: number,
+): number[] {
     const joint = joints[jointName];
     const { x, y } = joint;
     const minDisplacement = MIN_GLITCH_DISPLACEMENT * torsoLength;
     const isGlitch = (index: number): boolean =>
         getDeviation(joint, index) > minDisplacement &&
-        (isIsolated(joint, index) || isStretched(joint, joints[ADJACENT_JOINT_NAMES[jointName]], index, torsoLength));
+        (isIsolated(joint, index) ||
+            isStretched(joint, joints[ADJACENT_JOINT_NAMES[jointName]], index, torsoLength));
     const glitchIndices: number[] = [];
     let previousX = NaN;
     let previousY = NaN;

@@ -18,7 +18,8 @@ function findJumpIndices(torso: Trajectory[], torsoLength: number): number[] {
 
     for (let index = 1; index < frameCount; index++) {
         const missingCount = index - previousIndex - 1;
-        const limit = (MIN_JUMP_DISPLACEMENT + missingCount * DISPLACEMENT_PER_MISSING_FRAME) * torsoLength;
+        const limit =
+            (MIN_JUMP_DISPLACEMENT + missingCount * DISPLACEMENT_PER_MISSING_FRAME) * torsoLength;
 
         if (torso.some((joint) => getDisplacement(joint, previousIndex, index) <= limit)) {
             previousIndex = index;
@@ -50,6 +51,10 @@ export function findOtherPersonRanges(joints: Trajectories, torsoLength: number)
     return ranges.filter(
         (range) =>
             getRangeLength(range) <= MAX_OTHER_PERSON_FRAME_COUNT &&
-            torso.some((joint) => getMedianDistance(joint, range, dancerRange) > MIN_JUMP_DISPLACEMENT * torsoLength),
+            torso.some(
+                (joint) =>
+                    getMedianDistance(joint, range, dancerRange) >
+                    MIN_JUMP_DISPLACEMENT * torsoLength,
+            ),
     );
 }

@@ -2,7 +2,12 @@ import { listFrameIndices } from '../frame-range';
 import { computeMedian } from '../math';
 import { JOINT_NAMES, type Joints, type PoseTrack, setFrameJoints } from '../pose-track';
 import type { Task } from '../task';
-import { clearFrames, computeTorsoLengths, extractTrajectories, type Trajectories } from '../trajectories';
+import {
+    clearFrames,
+    computeTorsoLengths,
+    extractTrajectories,
+    type Trajectories,
+} from '../trajectories';
 import { repairGlitches } from './glitches';
 import { findOtherPersonRanges } from './person-jumps';
 import { repairSideSwaps, SWAP_CHAINS } from './side-swaps';

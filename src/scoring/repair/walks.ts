@@ -16,7 +16,11 @@ function countLeadingWalkFrames(sizeRatios: Float32Array): number {
     let outlierCount = 0;
     let ordinaryCount = 0;
 
-    for (let index = 0; index < sizeRatios.length && ordinaryCount < MAX_ORDINARY_FRAME_COUNT; index++) {
+    for (
+        let index = 0;
+        index < sizeRatios.length && ordinaryCount < MAX_ORDINARY_FRAME_COUNT;
+        index++
+    ) {
         if (sizeRatios[index] > MAX_SIZE_RATIO || sizeRatios[index] < MIN_SIZE_RATIO) {
             endIndex = index + 1;
             outlierCount++;
@@ -34,11 +38,15 @@ function countLeadingWalkFrames(sizeRatios: Float32Array): number {
         endIndex++;
     }
 
-    return endIndex;
+    // The step next to the dance changes the pose but not yet the size.
+    return endIndex + STEP_FRAME_COUNT;
 }
 
 /** Returns the walk from the phone at the start and the walk to it at the end; either can be empty. */
-export function findWalkRanges(torsoLengths: Float32Array, medianTorsoLength: number): FrameRange[] {
+export function findWalkRanges(
+    torsoLengths: Float32Array,
+    medianTorsoLength: number,
+): FrameRange[] {
     const frameCount = torsoLengths.length;
     const sizeRatios = torsoLengths.map((torsoLength) => torsoLength / medianTorsoLength);
     const leadingCount = countLeadingWalkFrames(sizeRatios);
@@ -46,6 +54,6 @@ export function findWalkRanges(torsoLengths: Float32Array, medianTorsoLength: nu
 
     return [
         { startIndex: 0, endIndex: leadingCount },
-        { startIndex: frameCount - trailingCount, endIndex: frameCount },
+        { startIndex: Math.max(frameCount - trailingCount, 0), endIndex: frameCount },
     ];
 }

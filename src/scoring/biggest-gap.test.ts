@@ -1,0 +1,50 @@
+import { findWorstFrameIndex } from './biggest-gap';
+import { createDanceTrack, rotateJoint, scoreTracks } from '../../test/tracks';
+
+const createScores = (score = 90) => new Float32Array(100).fill(score);
+
+test.each([12_000, 800])('finds a 1 s fault centred at %i ms', (centreMs) => {
+    const dance = createDanceTrack({ durationMs: 30_000 });
+    const mine = rotateJoint(dance, {
+        jointName: 'leftElbow',
+        angleDeg: 78,
+        startMs: centreMs - 500,
+        endMs: centreMs + 500,
+    });
+
+    expect(scoreTracks(dance, mine).worstTMs).toBe(centreMs);
+});
+
+test('prefers the lower 1 s average to the lower minimum', () => {
+    expect(findWorstFrameIndex(createScores().fill(40, 20, 23).fill(70, 55, 66))).toBe(60);
+});
+
+test('returns the middle of a gap that is longer than the window', () => {
+    expect(findWorstFrameIndex(createScores().fill(50, 30, 71))).toBe(50);
+});
+
+test.each([0, 20, 99])('ignores a one-frame glitch at frame %i', (glitchIndex) => {
+    const scores = createScores()
+        .fill(87, 55, 66)
+        .fill(0, glitchIndex, glitchIndex + 1);
+
+    expect(findWorstFrameIndex(scores)).toBe(60);
+});
+
+test('ignores a window with less than half its frames scored', () => {
+    const scores = createScores().fill(NaN, 0, 40).fill(10, 18, 22).fill(70, 55, 66);
+
+    expect(findWorstFrameIndex(scores)).toBe(60);
+});
+
+test('accepts windows in which every other frame is scored', () => {
+    const scores = createScores()
+        .fill(70, 56, 65)
+        .map((score, index) => (index % 2 === 0 ? score : NaN));
+
+    expect(findWorstFrameIndex(scores)).toBe(60);
+});
+
+test('returns null when no window has enough scored frames', () => {
+    expect(findWorstFrameIndex(createScores(NaN).fill(50, 10, 14))).toBeNull();
+});
