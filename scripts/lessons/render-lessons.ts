@@ -18,7 +18,7 @@ import { type Choreography, convertBeatsToMs, convertMsToBeats } from './rig/cho
 import { createPoseSampler } from './rig/pose-sampler';
 import { selectByIds } from './select-by-ids';
 
-const LESSON_FORMAT: VideoFormat = { width: 540, height: 960, fps: 30, crf: 26 };
+const LESSON_FORMAT: VideoFormat = { width: 540, height: 960, fps: 30, crf: 27 };
 const FIGURE_HEIGHT_FRACTION = 0.72;
 
 async function renderLesson(choreography: Choreography): Promise<void> {

@@ -1,4 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
+import type { PerspectiveCamera } from 'three';
 
 import { drawLivingRoom } from './backdrops/living-room';
 import { type Appearance, CLOTH_COLOURS, HAIR_COLOURS, SKIN_COLOURS } from './character/appearance';
@@ -21,6 +22,18 @@ const LEARNER_APPEARANCE: Appearance = {
     accentColour: CLOTH_COLOURS.coral,
 };
 
+/** A half-raised arm reaches further sideways than the instructor's, so the view is wider. */
+const HOME_CAMERA_ZOOM = 0.92;
+
+function createHomeCamera(aspectRatio: number): PerspectiveCamera {
+    const camera = createCamera(aspectRatio);
+
+    camera.zoom = HOME_CAMERA_ZOOM;
+    camera.updateProjectionMatrix();
+
+    return camera;
+}
+
 async function renderSample(definition: SampleDefinition, scene: Scene): Promise<void> {
     const { id, title, lessonId, format, durationMs, samplePose } = definition;
     const { width, height, fps } = format;
@@ -35,7 +48,7 @@ async function renderSample(definition: SampleDefinition, scene: Scene): Promise
         durationMs,
     };
     const paths = getSamplePaths(id);
-    const camera = createCamera(width / height);
+    const camera = createHomeCamera(width / height);
     const renderPose = createFrameRenderer(scene, camera, format);
     const trackPoses = samplePose ? sampleTrackPoses(samplePose, durationMs) : [];
 

@@ -8,10 +8,10 @@ import type { DroppedArm, LearnerFaults } from './rig/learner-faults';
 import { createPoseSampler } from './rig/pose-sampler';
 import type { PoseSampler, Side } from './rig/skeleton';
 
-const CAMERA_FORMAT: VideoFormat = { width: 270, height: 480, fps: 15, crf: 33 };
-const PORTRAIT_FORMAT: VideoFormat = { width: 540, height: 960, fps: 30, crf: 29 };
+const CAMERA_FORMAT: VideoFormat = { width: 270, height: 480, fps: 15, crf: 35 };
+const PORTRAIT_FORMAT: VideoFormat = { width: 540, height: 960, fps: 30, crf: 30 };
 const LANDSCAPE_FORMAT: VideoFormat = { width: 854, height: 480, fps: 15, crf: 33 };
-const DROPPED_ARM_DURATION_MS = 2000;
+const DROPPED_ARM_DURATION_MS = 1000;
 const DISCO_DELAY_MS = 300;
 const APPROACH_DURATION_MS = 3600;
 
@@ -34,18 +34,12 @@ function dropArm(side: Side, centreMs: number): DroppedArm[] {
 
 /** Assigned to the lessons in turn. */
 const CAMERA_FAULTS: LearnerFaults[] = [
-    { delayMs: 200, timingDriftMs: 70, amplitude: 0.88, droppedArms: dropArm('right', 15_000) },
-    {
-        delayMs: 300,
-        timingDriftMs: 60,
-        amplitude: 0.85,
-        droppedArms: dropArm('left', 8000),
-        isMirrored: true,
-    },
-    { delayMs: 100, timingDriftMs: 40, amplitude: 0.95 },
-    { delayMs: 400, timingDriftMs: 160, amplitude: 0.7, isMirrored: true },
-    { delayMs: -200, timingDriftMs: 90, amplitude: 0.8, droppedArms: dropArm('left', 12_000) },
-    { delayMs: 300, timingDriftMs: 120, amplitude: 0.62 },
+    { delayMs: 200, timingDriftMs: 190, amplitude: 0.74, droppedArms: dropArm('right', 19_000) },
+    { delayMs: 300, timingDriftMs: 260, amplitude: 0.6, isMirrored: true },
+    { delayMs: 100, timingDriftMs: 60, amplitude: 0.9, droppedArms: dropArm('left', 8000) },
+    { delayMs: 400, timingDriftMs: 220, amplitude: 0.7, isMirrored: true },
+    { delayMs: -200, timingDriftMs: 130, amplitude: 0.8, droppedArms: dropArm('left', 12_000) },
+    { delayMs: 300, timingDriftMs: 180, amplitude: 0.55 },
 ];
 
 function defineCameraSample(choreography: Choreography, lessonIndex: number): SampleDefinition {
@@ -65,14 +59,14 @@ function defineCameraSample(choreography: Choreography, lessonIndex: number): Sa
 export const SAMPLE_DEFINITIONS: SampleDefinition[] = [
     {
         id: 'disco-points-take',
-        title: 'Disco Points at home',
+        title: 'Disco points at home',
         lessonId: null,
         format: PORTRAIT_FORMAT,
         durationMs: computeVideoDurationMs(DISCO_POINTS_LESSON) + APPROACH_DURATION_MS,
         samplePose: createPoseSampler(DISCO_POINTS_LESSON, {
             delayMs: DISCO_DELAY_MS,
-            timingDriftMs: 45,
-            amplitude: 0.88,
+            timingDriftMs: 90,
+            amplitude: 0.84,
             isMirrored: true,
             droppedArms: dropArm('left', 12_000 + DISCO_DELAY_MS),
             approachStartMs: computeVideoDurationMs(DISCO_POINTS_LESSON),
@@ -80,7 +74,7 @@ export const SAMPLE_DEFINITIONS: SampleDefinition[] = [
     },
     {
         id: 'step-touch-landscape',
-        title: 'Step Touch in landscape',
+        title: 'Step touch in landscape',
         lessonId: null,
         format: LANDSCAPE_FORMAT,
         durationMs: computeVideoDurationMs(STEP_TOUCH_LESSON),

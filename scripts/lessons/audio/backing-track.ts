@@ -16,7 +16,7 @@ const BASS_SEMITONES = -2 * OCTAVE_SEMITONES;
 /** The melody rests and plays for this many bars in turn, which marks each eight-count. */
 const BARS_PER_PHRASE = 2;
 const FADE_OUT_S = 0.25;
-const PEAK_AMPLITUDE = 0.8;
+const PEAK_AMPLITUDE = 0.7;
 
 export interface BackingTrackOptions extends Pick<
     Choreography,

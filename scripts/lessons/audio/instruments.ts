@@ -1,3 +1,5 @@
+import { MathUtils } from 'three';
+
 export const SAMPLE_RATE_HZ = 44_100;
 
 export interface Note {
@@ -11,6 +13,15 @@ export type Instrument = (timeS: number, note: Note) => number;
 /** Time after the end of a note by which every instrument is silent. */
 export const RELEASE_S = 0.45;
 
+/** Seeded, so that a track renders identically every time. */
+function createWhiteNoise(sampleCount: number): Float32Array {
+    MathUtils.seededRandom(sampleCount);
+
+    return Float32Array.from({ length: sampleCount }, () => 2 * MathUtils.seededRandom() - 1);
+}
+
+const WHITE_NOISE = createWhiteNoise(SAMPLE_RATE_HZ);
+
 function getSine(frequencyHz: number, timeS: number, phaseRad = 0): number {
     return Math.sin(2 * Math.PI * frequencyHz * timeS + phaseRad);
 }
@@ -19,9 +30,8 @@ function getDecay(timeS: number, timeConstantS: number): number {
     return Math.exp(-timeS / timeConstantS);
 }
 
-/** White noise as a hash of the time, so that a track renders identically every time. */
 function getNoise(timeS: number): number {
-    return (Math.sin(timeS * SAMPLE_RATE_HZ * 12.9898) * 43758.5453) % 1;
+    return WHITE_NOISE[Math.round(timeS * SAMPLE_RATE_HZ) % WHITE_NOISE.length];
 }
 
 function getHighPassNoise(timeS: number): number {

@@ -29,7 +29,7 @@ const WAISTBAND_THICKNESS = 0.005;
 const BAND_TINT = 0x140a50;
 /** Distance down the leg at which socks start. */
 const SOCK_OFFSET = 0.73;
-const STRIPE_HALF_WIDTH = 0.007;
+const STRIPE_HALF_WIDTH = 0.008;
 
 const BARE_LEG_PROFILE: RadiusProfile = {
     positions: [0, 0.11, 0.25, 0.42, 0.54, 0.68, 0.79, 0.86],
@@ -78,7 +78,7 @@ const TROUSER_CUTS: Record<TrouserStyle, TrouserCut> = {
 const getBareLegDistance = createLimb(LEG_AXIS, BARE_LEG_PROFILE);
 
 function isOnSideStripe(x: number, y: number, z: number): boolean {
-    const stripeZ = 0.026 + 0.02 * smoothstep(y, 0.2, 0.7);
+    const stripeZ = 0.03 + 0.022 * smoothstep(y, 0.2, 0.7);
 
     return Math.abs(z - stripeZ) < STRIPE_HALF_WIDTH && getLateralOffset(LEG_AXIS, x, y) > 0;
 }

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { renameSync } from 'node:fs';
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
@@ -7,8 +8,10 @@ import type { VideoDimensions } from '@/scoring';
 
 import { SAMPLE_RATE_HZ } from '../audio/instruments';
 
+/** One second of a lesson. A seek decodes at most this many frames, so loops restart at once. */
+const KEYFRAME_INTERVAL_FRAMES = 30;
 const AUDIO_DESCRIPTOR = 3;
-const AUDIO_OPTIONS = `-f f32le -ar ${SAMPLE_RATE_HZ} -ac 1 -i pipe:${AUDIO_DESCRIPTOR} -c:a aac -b:a 64k`;
+const AUDIO_OPTIONS = `-f f32le -ar ${SAMPLE_RATE_HZ} -ac 1 -i pipe:${AUDIO_DESCRIPTOR} -c:a aac -b:a 56k`;
 
 export interface VideoFormat {
     width: number;
@@ -31,7 +34,7 @@ function* generateFrames({ renderFrame, fps, durationMs }: VideoSource): Generat
     }
 }
 
-/** Writes an H.264 MP4 file with a keyframe every second. Requires `ffmpeg` on the path. */
+/** Writes an H.264 MP4 file. Requires `ffmpeg` on the path. */
 export async function encodeVideo(source: VideoSource, outputPath: string): Promise<void> {
     const { width, height, fps, crf, audioSamples } = source;
     const options = [
@@ -39,10 +42,12 @@ export async function encodeVideo(source: VideoSource, outputPath: string): Prom
         ...(audioSamples ? [AUDIO_OPTIONS] : []),
         '-vf scale=out_color_matrix=bt709,format=yuv420p',
         '-colorspace bt709 -color_primaries bt709 -color_trc bt709',
-        `-c:v libx264 -preset slow -tune animation -profile:v high -level 3.1 -crf ${crf} -g ${fps}`,
-        '-threads 1 -movflags +faststart',
+        `-c:v libx264 -preset slow -tune animation -profile:v high -level 3.1 -crf ${crf} -g ${KEYFRAME_INTERVAL_FRAMES}`,
+        '-threads 1 -movflags +faststart -f mp4',
     ];
-    const ffmpeg = spawn('ffmpeg', [...options.join(' ').split(' '), outputPath], {
+    // Metro may be serving outputPath, so only a complete file replaces it.
+    const temporaryPath = `${outputPath}.tmp`;
+    const ffmpeg = spawn('ffmpeg', [...options.join(' ').split(' '), temporaryPath], {
         stdio: ['pipe', 'inherit', 'inherit', 'pipe'],
     });
     const audioChunks = audioSamples ? [new Uint8Array(audioSamples.buffer)] : [];
@@ -55,4 +60,6 @@ export async function encodeVideo(source: VideoSource, outputPath: string): Prom
     if (exitCode !== 0) {
         throw new Error(`ffmpeg exited with code ${exitCode} for outputPath ${outputPath}`);
     }
+
+    renameSync(temporaryPath, outputPath);
 }

@@ -57,6 +57,7 @@ export function shadeSamples(
     isBlinking: boolean,
 ): void {
     const { width, coveredSampleIndices, coveredSampleCount, meshIndices } = buffer;
+    const pixelsPerRow = width / SUPERSAMPLING;
     const background = pixels.slice();
     const vector = new Vector3();
 
@@ -77,9 +78,9 @@ export function shadeSamples(
             y: highlight,
             z: rim,
         } = interpolateAttribute(lightIntensities, indices, buffer, sampleIndex, vector);
-        const row = Math.floor(sampleIndex / width / SUPERSAMPLING);
-        const column = Math.floor((sampleIndex % width) / SUPERSAMPLING);
-        const pixelOffset = 4 * ((row * width) / SUPERSAMPLING + column);
+        const row = (sampleIndex / (width * SUPERSAMPLING)) | 0;
+        const column = ((sampleIndex % width) / SUPERSAMPLING) | 0;
+        const pixelOffset = 4 * (row * pixelsPerRow + column);
 
         for (let channel = 0; channel < 3; channel++) {
             const albedo = (colour >> (16 - 8 * channel)) & 255;
