@@ -3,11 +3,11 @@ import path from 'node:path';
 
 import { hasPerson } from '@/scoring';
 
+import { addJitter } from '../../test/tracks';
 import { runPathCommand } from '../command';
 import { readTrackFile } from '../track-file';
 import type { FaultJointName } from './expected-direction';
 import {
-    addJitter,
     createSubjects,
     FAULT_PARTS,
     type RotationFault,

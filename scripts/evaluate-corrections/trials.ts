@@ -1,32 +1,29 @@
 import {
-    compareTracks,
     createPoseTrackFromFrames,
-    findAlignment,
     getFrameJoints,
     isJointVisible,
     isScored,
-    JOINT_NAMES,
     type PartName,
     type PoseTrack,
-    type PreparedTrack,
-    prepareTrack,
     runTask,
     SAMPLE_INTERVAL_MS,
     type ScoreSeries,
     type TimeRange,
 } from '@/scoring';
-import { type Correction, findCorrections } from '@/scoring/corrections';
+import type { Correction } from '@/scoring/corrections';
 import { getFrameRange, listFrameIndices } from '@/scoring/frame-range';
 
 import { type FaultJointName, measureAdvisedTravel } from './expected-direction';
 import {
+    addJitter,
     getFrames,
     hashToUnit,
-    mapJoints,
     mirrorTrack,
     rotateJoint,
+    scoreTracks,
     shiftTrack,
 } from '../../test/tracks';
+import { createReport } from '../compare/report';
 
 /** Every copy starts this much later than its reference, so that alignment has work to do. */
 const COPY_OFFSET_MS = 700;
@@ -45,7 +42,7 @@ export const FAULT_PARTS: Record<FaultJointName, PartName> = {
 
 /** A reference, and the copy of it into which faults are injected. */
 export interface Subject {
-    reference: PreparedTrack;
+    reference: PoseTrack;
     original: PoseTrack;
     /** The scores of `original`, which say where a fault can be observed. */
     series: ScoreSeries;
@@ -67,39 +64,17 @@ export interface RotationResult {
     isRightOverall: boolean;
 }
 
-export function createSubjects(track: PoseTrack): Subject[] {
-    const reference = runTask(prepareTrack(track));
-
+export function createSubjects(reference: PoseTrack): Subject[] {
     return [false, true].map((isMirrored) => {
-        const original = isMirrored ? mirrorTrack(track) : track;
-        const sync = { offsetMs: 0, isMirrored, isAligned: true };
-        const { series } = compareTracks(reference, runTask(prepareTrack(original)), sync);
+        const original = isMirrored ? mirrorTrack(reference) : reference;
+        const { series } = scoreTracks(reference, original, { isMirrored });
 
         return { reference, original, series };
     });
 }
 
 export function runPipeline({ reference }: Subject, track: PoseTrack): Correction[] {
-    const mine = runTask(prepareTrack(shiftTrack(track, COPY_OFFSET_MS)));
-    const alignment = runTask(findAlignment(reference, mine, { expectedOffsetMs: 0 }));
-
-    return findCorrections(reference, mine, compareTracks(reference, mine, alignment));
-}
-
-/** Moves each joint at random by up to 3% of the torso length on each axis. */
-export function addJitter(track: PoseTrack): PoseTrack {
-    return mapJoints(track, (joint, jointName, { tMs, joints }) => {
-        const { leftShoulder = joint, leftHip = joint } = joints;
-        const torsoLengthPx = Math.hypot(
-            (leftShoulder.x - leftHip.x) * track.width,
-            (leftShoulder.y - leftHip.y) * track.height,
-        );
-        const [xPx, yPx] = [0, 1].map(
-            (axis) => 0.03 * torsoLengthPx * hashToUnit(tMs, JOINT_NAMES.indexOf(jointName), axis),
-        );
-
-        return { ...joint, x: joint.x + xPx / track.width, y: joint.y + yPx / track.height };
-    });
+    return runTask(createReport(reference, shiftTrack(track, COPY_OFFSET_MS))).corrections;
 }
 
 /** Returns a range, chosen by `seed`, in which every frame has a score. */

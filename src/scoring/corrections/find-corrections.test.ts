@@ -1,16 +1,10 @@
 import { findCorrections, isCleanComparison } from '.';
-import {
-    compareTracks,
-    type JointName,
-    type PoseTrack,
-    prepareTrack,
-    runTask,
-    type Sync,
-} from '..';
+import { compareTracks, type JointName, type PoseTrack, type Sync } from '..';
 import {
     createDanceTrack,
     createStillTrack,
     getFrames,
+    getPreparedTrack,
     mapJoints,
     removeJoints,
     rotateJoint,
@@ -40,8 +34,8 @@ function createShiftedSection(shiftMs: number): PoseTrack {
 }
 
 function reviewTracks(referenceTrack: PoseTrack, mineTrack: PoseTrack, sync?: Partial<Sync>) {
-    const reference = runTask(prepareTrack(referenceTrack));
-    const mine = runTask(prepareTrack(mineTrack));
+    const reference = getPreparedTrack(referenceTrack);
+    const mine = getPreparedTrack(mineTrack);
     const comparison = compareTracks(reference, mine, {
         offsetMs: 0,
         isMirrored: false,

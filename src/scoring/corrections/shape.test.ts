@@ -1,7 +1,8 @@
-import { compareTracks, type JointName, type PoseTrack, prepareTrack, runTask } from '..';
+import { compareTracks, type JointName, type PoseTrack } from '..';
 import { findCorrections } from './find-corrections';
 import {
     createStillTrack,
+    getPreparedTrack,
     mapJoints,
     mirrorTrack,
     removeJoints,
@@ -13,7 +14,7 @@ import type { AngleName } from '../angles';
 type LimbAngles = Partial<Record<AngleName & JointName, number>>;
 
 const STILL_TRACK = createStillTrack({ durationMs: 1000 });
-const STILL_ANGLES = runTask(prepareTrack(STILL_TRACK)).angles;
+const STILL_ANGLES = getPreparedTrack(STILL_TRACK).angles;
 const UPRIGHT_TRACK = rotateJoint(STILL_TRACK, {
     jointName: 'torso',
     angleDeg: -STILL_ANGLES.spine[0],
@@ -21,7 +22,7 @@ const UPRIGHT_TRACK = rotateJoint(STILL_TRACK, {
 
 /** Holds a pose facing the camera, so a positive angle turns a hanging limb to the dancer's left. */
 function createPose(limbAngles: LimbAngles): PoseTrack {
-    const { angles } = runTask(prepareTrack(UPRIGHT_TRACK));
+    const { angles } = getPreparedTrack(UPRIGHT_TRACK);
 
     return (Object.entries(limbAngles) as [keyof LimbAngles, number][]).reduce(
         (track, [jointName, angleDeg]) =>
@@ -35,9 +36,7 @@ function findCorrection(
     mineTrack: PoseTrack,
     { isMirrored = false } = {},
 ) {
-    const [reference, mine] = [referenceTrack, mineTrack].map((track) =>
-        runTask(prepareTrack(track)),
-    );
+    const [reference, mine] = [referenceTrack, mineTrack].map(getPreparedTrack);
     const comparison = compareTracks(reference, mine, { offsetMs: 0, isMirrored, isAligned: true });
 
     return findCorrections(reference, mine, comparison).at(0);
