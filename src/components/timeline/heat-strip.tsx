@@ -3,7 +3,6 @@ import Svg, { Rect } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
 import {
-    clamp,
     getRangeScores,
     getScoreBand,
     SAMPLE_INTERVAL_MS,
@@ -19,8 +18,8 @@ const BAR_COUNT = 54;
 const BAR_WIDTH_RATIO = 0.68;
 const MIN_BAR_HEIGHT = 8;
 const MAX_BAR_HEIGHT = 34;
-/** Score at and below which a bar has its full height. */
-const FULL_HEIGHT_SCORE = 40;
+/** The biggest gap in view has the full height, unless it is less than this many points. */
+const MIN_FULL_HEIGHT_GAP = 20;
 
 interface HeatStripProps {
     scale: TimeScale;
@@ -47,10 +46,8 @@ function computeBars({ startMs, endMs }: TimeRange, series: ScoreSeries | null):
     });
 }
 
-function getBarHeight(score: Score): number {
-    const gapRatio = clamp((100 - (score ?? 100)) / (100 - FULL_HEIGHT_SCORE), 0, 1);
-
-    return MIN_BAR_HEIGHT + gapRatio * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
+function getGap(score: Score): number {
+    return score === null ? 0 : 100 - score;
 }
 
 /** Shows the gap over time by both colour and height. */
@@ -59,13 +56,15 @@ export const HeatStrip: FC<HeatStripProps> = ({ scale, series, activeRange }) =>
     const { startMs, endMs } = scale;
     // Reads every score in view, so it must not run at each step of a handle drag.
     const bars = useMemo(() => computeBars({ startMs, endMs }, series), [startMs, endMs, series]);
+    const fullHeightGap = Math.max(...bars.map(({ score }) => getGap(score)), MIN_FULL_HEIGHT_GAP);
+    const heightPerPoint = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / fullHeightGap;
     const barPitch = scale.trackWidth / BAR_COUNT;
     const barWidth = barPitch * BAR_WIDTH_RATIO;
 
     return (
         <Svg width={scale.trackWidth} height={TIMELINE_HEIGHT} style={{ marginLeft: TRACK_INSET }}>
             {bars.map(({ centerMs, score }, index) => {
-                const height = getBarHeight(score);
+                const height = MIN_BAR_HEIGHT + getGap(score) * heightPerPoint;
                 const isActive = centerMs >= activeRange.startMs && centerMs <= activeRange.endMs;
 
                 return (

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import type { FC, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -15,11 +16,15 @@ interface VideoPaneProps extends PropsWithChildren {
     dancerBounds: FrameRect | null;
     /** The video's view or an image of one frame, filling its parent. */
     picture: ReactNode;
+    /** An image of the video, blurred to fill any letterbox. */
+    backdropSource: string | number | null;
     /** Overlay paths, mirrored together with `picture`. `children` are not mirrored. */
     overlay?: ReactNode;
     isMirrored?: boolean;
     radius?: 'medium' | 'large';
 }
+
+const BACKDROP_STYLE = { flex: 1, opacity: 0.6 };
 
 const styles = StyleSheet.create((theme) => ({
     pane: (radius: 'medium' | 'large') => ({
@@ -38,6 +43,7 @@ export const VideoPane: FC<VideoPaneProps> = ({
     videoSize,
     dancerBounds,
     picture,
+    backdropSource,
     overlay,
     isMirrored = false,
     radius = 'large',
@@ -49,6 +55,7 @@ export const VideoPane: FC<VideoPaneProps> = ({
     return (
         <View style={styles.pane(radius)} onLayout={onLayout}>
             <View style={styles.content(isMirrored)} aria-hidden>
+                <Image source={backdropSource} blurRadius={24} style={BACKDROP_STYLE} />
                 <View style={{ position: 'absolute', ...layout }}>{picture}</View>
                 {overlay && (
                     <VideoLayoutContext value={layout}>

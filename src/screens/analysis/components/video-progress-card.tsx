@@ -52,6 +52,7 @@ export const VideoProgressCard: FC<VideoProgressCardProps> = ({ role, progress }
                 <VideoPane
                     videoSize={video}
                     dancerBounds={null}
+                    backdropSource={thumbnailSource}
                     picture={<Image source={thumbnailSource} style={{ flex: 1 }} />}
                     overlay={overlay}
                 >

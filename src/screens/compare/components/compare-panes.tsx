@@ -8,6 +8,7 @@ import { PaneLabel } from '@/components/video-pane/pane-label';
 import { ReferencePoseOverlay } from '@/components/video-pane/reference-pose-overlay';
 import { SkeletonOverlay } from '@/components/video-pane/skeleton-overlay';
 import type { Playback } from '@/hooks/use-playback';
+import { useThumbnailSource } from '@/hooks/use-videos';
 import { t } from '@/locale';
 import { joinDetails } from '@/locale/format';
 import { useMusic } from '@/stores';
@@ -26,6 +27,7 @@ interface ComparePanesProps {
 const ReferencePane: FC<ComparePanesProps> = ({ active, playback, delayMs, overlayMode }) => {
     const { reference, sync, comparison } = active;
     const [player] = playback.players;
+    const thumbnailSource = useThumbnailSource(reference.id);
     const music = useMusic();
 
     const overlay = overlayMode !== 'off' && reference.poses && (
@@ -42,6 +44,7 @@ const ReferencePane: FC<ComparePanesProps> = ({ active, playback, delayMs, overl
         <VideoPane
             videoSize={reference}
             dancerBounds={reference.dancerBounds}
+            backdropSource={thumbnailSource}
             isMirrored={sync.isMirrored}
             picture={<player.View />}
             overlay={overlay}
@@ -60,6 +63,7 @@ const ReferencePane: FC<ComparePanesProps> = ({ active, playback, delayMs, overl
 const MinePane: FC<ComparePanesProps> = ({ active, playback, overlayMode }) => {
     const { reference, mine, sync, comparison } = active;
     const [, player] = playback.players;
+    const thumbnailSource = useThumbnailSource(mine.id);
     const hasReferencePose = overlayMode === 'referencePose';
 
     const overlay = overlayMode !== 'off' && mine.poses && (
@@ -85,6 +89,7 @@ const MinePane: FC<ComparePanesProps> = ({ active, playback, overlayMode }) => {
         <VideoPane
             videoSize={mine}
             dancerBounds={mine.dancerBounds}
+            backdropSource={thumbnailSource}
             picture={<player.View />}
             overlay={overlay}
         >

@@ -45,6 +45,7 @@ export const SwipeToDelete: FC<SwipeToDeleteProps> = ({
         <Swipeable
             ref={swipeableRef}
             testID={`swipe-${itemId}`}
+            containerStyle={{ overflow: 'visible' }}
             friction={1.5}
             overshootRight={false}
             onSwipeableOpenStartDrag={() => setOpenItemId(itemId)}

@@ -14,6 +14,7 @@ import { VideoPane } from '@/components/video-pane';
 import { PaneCorner } from '@/components/video-pane/pane-corner';
 import { useOpenRecording } from '@/hooks/use-open-recording';
 import { usePlayback } from '@/hooks/use-playback';
+import { useThumbnailSource } from '@/hooks/use-videos';
 import { getMessage, t } from '@/locale';
 import { joinDetails } from '@/locale/format';
 import { getLoopSection } from '@/playback/loop-range';
@@ -25,6 +26,7 @@ export const PracticeView: FC<{ reference: PlayableVideo }> = ({ reference }) =>
     const { durationMs } = reference;
     const [isMirrored, setIsMirrored] = useState(false);
     const music = useMusic();
+    const thumbnailSource = useThumbnailSource(reference.id);
     const openRecording = useOpenRecording(reference.id);
     const { controller, players, timeMs, hasFailed } = usePlayback([reference], {
         range: { startMs: 0, endMs: durationMs },
@@ -48,6 +50,7 @@ export const PracticeView: FC<{ reference: PlayableVideo }> = ({ reference }) =>
                 <VideoPane
                     videoSize={reference}
                     dancerBounds={null}
+                    backdropSource={thumbnailSource}
                     isMirrored={isMirrored}
                     picture={<player.View />}
                 >

@@ -35,6 +35,7 @@ export const MomentFrame: FC<MomentFrameProps> = ({ active, role, tMs }) => {
             dancerBounds={video.dancerBounds}
             isMirrored={role === 'reference' && active.sync.isMirrored}
             radius="medium"
+            backdropSource={imageUri}
             picture={<Image source={imageUri} style={{ flex: 1 }} />}
             overlay={overlay}
         />

@@ -45,7 +45,7 @@ export const SyncControls: FC<{ active: ActiveComparison }> = ({ active }) => {
     }
 
     return (
-        <Column gap={2}>
+        <Column>
             <Row gap={3}>
                 <Slider
                     label={t('compare.sync.offset')}
@@ -82,11 +82,12 @@ export const SyncControls: FC<{ active: ActiveComparison }> = ({ active }) => {
                 <Button
                     label={t('compare.sync.reset')}
                     variant="raised"
+                    isSmall
                     isDisabled={manualSync === null}
                     onPress={() => changeSync(null)}
                 />
                 <Column isFlexible>
-                    <Button label={t('common.done')} onPress={goBack} />
+                    <Button label={t('common.done')} isSmall onPress={goBack} />
                 </Column>
             </Row>
         </Column>
