@@ -27,7 +27,8 @@ const appProject = {
     testPathIgnorePatterns: NODE_DIRECTORIES,
     transform,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-unistyles/mocks', './test/setup.ts'],
+    setupFiles: ['react-native-unistyles/mocks'],
+    setupFilesAfterEnv: ['./test/setup.ts'],
     // The package's prebuilt output mixes worklet and non-worklet gesture callbacks.
     moduleNameMapper: {
         '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
