@@ -2,7 +2,7 @@ import { type Angles, PART_ANGLE_NAMES } from './angles';
 import { findWorstFrameIndex } from './biggest-gap';
 import { subtractPoses } from './differences';
 import { sliceDirections } from './directions';
-import { getFrameRange } from './frame-range';
+import { findFiniteRange, getFrameRange } from './frame-range';
 import { clamp, computeMean } from './math';
 import { SAMPLE_INTERVAL_MS } from './pose-track';
 import type { PreparedTrack } from './prepare-track';
@@ -55,10 +55,11 @@ function findScoredRange(
     overall: Float32Array,
     getTimeMs: (index: number) => number,
 ): TimeRange | null {
-    const firstIndex = overall.findIndex(isScored);
-    const lastIndex = overall.length - 1 - overall.slice().reverse().findIndex(isScored);
+    const { startIndex, endIndex } = findFiniteRange(overall);
 
-    return firstIndex < 0 ? null : { startMs: getTimeMs(firstIndex), endMs: getTimeMs(lastIndex) };
+    return endIndex > startIndex
+        ? { startMs: getTimeMs(startIndex), endMs: getTimeMs(endIndex - 1) }
+        : null;
 }
 
 /** Scores the overlap of the two videos under the given sync, or only its part within `section`. */

@@ -25,6 +25,14 @@ export function listFrameIndices({ startIndex, endIndex }: FrameRange): number[]
     return frameIndices;
 }
 
+/** Returns the range from the first to the last finite value; empty when there is none. */
+export function findFiniteRange(values: Float32Array): FrameRange {
+    const startIndex = values.findIndex(Number.isFinite);
+    const endIndex = values.length - values.slice().reverse().findIndex(Number.isFinite);
+
+    return startIndex < 0 ? { startIndex: 0, endIndex: 0 } : { startIndex, endIndex };
+}
+
 /** Splits `frameCount` frames into ranges, starting a new one at each of the ascending `splitIndices`. */
 export function splitFrames(frameCount: number, splitIndices: number[]): FrameRange[] {
     return [0, ...splitIndices].map((startIndex, rangeIndex) => ({

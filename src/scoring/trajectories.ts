@@ -66,6 +66,14 @@ export function getDisplacement(
     return Math.hypot(x[endIndex] - x[startIndex], y[endIndex] - y[startIndex]);
 }
 
+/** Returns the distance from the midpoint of the positions in the previous and the next frame. */
+export function getPathDeviation({ x, y }: Trajectory, index: number): number {
+    return Math.hypot(
+        x[index] - (x[index - 1] + x[index + 1]) / 2,
+        y[index] - (y[index - 1] + y[index + 1]) / 2,
+    );
+}
+
 function computeDistances({ x, y }: Trajectory, { x: endX, y: endY }: Trajectory): Float32Array {
     return x.map((startX, index) => Math.hypot(endX[index] - startX, endY[index] - y[index]));
 }

@@ -1,5 +1,10 @@
 import type { JointName } from '../pose-track';
-import { getDisplacement, type Trajectories, type Trajectory } from '../trajectories';
+import {
+    getDisplacement,
+    getPathDeviation,
+    type Trajectories,
+    type Trajectory,
+} from '../trajectories';
 
 /** In torso lengths. */
 const MIN_GLITCH_DISPLACEMENT = 0.35;
@@ -25,14 +30,6 @@ const ADJACENT_JOINT_NAMES: Record<JointName, JointName> = {
     rightAnkle: 'rightKnee',
 };
 
-/** Distance from the midpoint of the positions in the previous and the next frame. */
-function getDeviation({ x, y }: Trajectory, index: number): number {
-    return Math.hypot(
-        x[index] - (x[index - 1] + x[index + 1]) / 2,
-        y[index] - (y[index - 1] + y[index + 1]) / 2,
-    );
-}
-
 /** Real hits and kicks also go out and back, but the joint is fast in the frames around them. */
 function isIsolated(joint: Trajectory, index: number): boolean {
     const surroundingStep = Math.max(
@@ -41,7 +38,7 @@ function isIsolated(joint: Trajectory, index: number): boolean {
         getDisplacement(joint, index + 1, index + 2),
     );
 
-    return getDeviation(joint, index) > MIN_GLITCH_TO_STEP_RATIO * surroundingStep;
+    return getPathDeviation(joint, index) > MIN_GLITCH_TO_STEP_RATIO * surroundingStep;
 }
 
 function isStretched(
@@ -76,7 +73,7 @@ export function repairGlitches(
     const { x, y } = joint;
     const minDisplacement = MIN_GLITCH_DISPLACEMENT * torsoLength;
     const isGlitch = (index: number): boolean =>
-        getDeviation(joint, index) > minDisplacement &&
+        getPathDeviation(joint, index) > minDisplacement &&
         (isIsolated(joint, index) ||
             isStretched(joint, joints[ADJACENT_JOINT_NAMES[jointName]], index, torsoLength));
     const glitchIndices: number[] = [];

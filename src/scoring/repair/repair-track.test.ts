@@ -92,6 +92,15 @@ describe('side swaps', () => {
         expect(scoreFaultRange(mine)).toBe(100);
     });
 
+    test('undoes a swap of a dancer seen almost from the side', () => {
+        const sideView = mapJoints(dance, (joint) => ({ ...joint, x: 0.5 + (joint.x - 0.5) / 8 }));
+
+        expect(
+            scoreTracks(sideView, swapSides(sideView, FAULT_RANGE), { section: FAULT_RANGE })
+                .overall,
+        ).toBe(100);
+    });
+
     test('undoes a swap in the first frames', () => {
         const { series } = scoreTracks(dance, swapSides(dance, { endMs: 300 }));
 

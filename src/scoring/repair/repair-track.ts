@@ -10,7 +10,7 @@ import {
 } from '../trajectories';
 import { repairGlitches } from './glitches';
 import { findOtherPersonRanges } from './person-jumps';
-import { repairSideSwaps, SWAP_CHAINS } from './side-swaps';
+import { repairSideSwaps, SWAP_GROUPS } from './side-swaps';
 import { findWalkRanges } from './walks';
 
 export interface RepairedTrack {
@@ -49,9 +49,9 @@ export function* repairTrack(track: PoseTrack): Task<RepairedTrack> {
     const torsoLength = computeMedian(torsoLengths);
     const changedIndices: number[] = [];
 
-    for (const chain of SWAP_CHAINS) {
+    for (const group of SWAP_GROUPS) {
         yield;
-        changedIndices.push(...repairSideSwaps(joints, chain, torsoLength));
+        changedIndices.push(...(yield* repairSideSwaps(joints, group, torsoLength)));
     }
     for (const jointName of JOINT_NAMES) {
         yield;
