@@ -5,6 +5,9 @@ import type { NormalizedLandmark, Options, Pose as BlazePose } from '@mediapipe/
 import { parseClipUri } from './clips';
 import { drawFrame, loadVideoElement } from './video-element';
 
+/** The package is a classic script, which defines a global instead of exports. */
+declare const window: { Pose: typeof BlazePose };
+
 /** BlazePose's landmark index of each entry of JOINT_NAMES. */
 const LANDMARK_INDICES = [0, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
 const FRAME_LONG_SIDE = 720;
@@ -17,9 +20,10 @@ const MODEL_OPTIONS: Options & { useCpuInference: boolean } = {
 };
 
 async function loadModel(): Promise<BlazePose> {
-    const { Pose: Model } = await import('@mediapipe/pose');
+    await import('@mediapipe/pose');
+
     // metro.config.js serves the package's model files at this path.
-    const model = new Model({ locateFile: (fileName) => `/mediapipe/${fileName}` });
+    const model = new window.Pose({ locateFile: (fileName) => `/mediapipe/${fileName}` });
 
     model.setOptions(MODEL_OPTIONS);
     await model.initialize();

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { DANCE, openCompare, renderCompare, scrubTo } from './app/flows';
 import { pressControl, restartApp } from './app/render-app';
-import { createDanceTrack, mirrorTrack, shiftTrack } from './tracks';
+import { createDanceTrack, mapJoints, mirrorTrack, shiftTrack } from './tracks';
 
 async function renderSyncSheet() {
     const rendered = await renderCompare(shiftTrack(DANCE, 300));
@@ -17,6 +17,15 @@ test('shows the automatic offset and mirror state', async () => {
     await renderCompare(mirrorTrack(shiftTrack(DANCE, 300)));
 
     expect(screen.getByText('Synced +0.3 s · Mirrored')).toBeOnTheScreen();
+});
+
+test('scores against a reference that was filmed from behind', async () => {
+    await renderCompare(
+        DANCE,
+        mapJoints(DANCE, (joint) => ({ ...joint, x: 1 - joint.x })),
+    );
+
+    expect(screen.getByLabelText('Overall score 100')).toBeOnTheScreen();
 });
 
 test('starts playback where the scored span starts', async () => {

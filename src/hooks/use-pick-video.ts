@@ -6,7 +6,7 @@ import type { AlertOptions } from '@/services/dialogs';
 import { useSlots } from '@/stores';
 import { importVideo } from '@/videos/import-video';
 import { MAX_VIDEO_DURATION_MS } from '@/videos/limits';
-import type { VideoRole } from '@/videos/load-pair';
+import type { VideoRole } from '@/videos/roles';
 
 import { useExplainPermission } from './use-explain-permission';
 

@@ -8,8 +8,8 @@ import { useSlots } from '@/stores';
 import { findAvailableVideo, getAvailableVideo } from '@/videos/availability';
 import { deleteVideo, getThumbnailSource, getVideoUri } from '@/videos/files';
 import { saveLessonVideo } from '@/videos/import-video';
-import type { VideoRole } from '@/videos/load-pair';
 import type { PlayableVideo } from '@/videos/load-video';
+import type { VideoRole } from '@/videos/roles';
 
 import type { Mutate } from './mutate';
 import { queryKeys } from './query-keys';

@@ -144,7 +144,10 @@ export class PlaybackController {
     }
 
     private get timeMs(): number {
-        return readClock(this.state.clock);
+        const { clock } = this.state;
+
+        // A running clock passes the end between two ticks.
+        return Math.min(readClock(clock), Math.max(getPlayRange(this.state).endMs, clock.timeMs));
     }
 
     /** Merges `changes` into the state and makes the players follow it from `timeMs`. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import type { VideoRole } from '@/videos/load-pair';
+import type { VideoRole } from '@/videos/roles';
 
 import { createPersistOptions } from './persistence';
 

@@ -1,5 +1,5 @@
 import { t } from '@/locale';
-import type { ComparisonProgress, VideoProgress } from '@/videos/load-pair';
+import type { PairProgress, VideoProgress } from '@/videos/analyse-pair';
 
 const MAX_DISPLAYED_SECONDS = 90;
 
@@ -7,7 +7,7 @@ export function getAnalysedPercent({ video, analysedMs }: VideoProgress): number
     return Math.floor((100 * analysedMs) / video.durationMs);
 }
 
-export function describeTimeLeft(progress: ComparisonProgress | null): string {
+export function describeTimeLeft(progress: PairProgress | null): string {
     if (
         progress &&
         getAnalysedPercent(progress.reference) + getAnalysedPercent(progress.mine) === 200

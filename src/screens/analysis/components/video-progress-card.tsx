@@ -12,8 +12,9 @@ import { PaneCorner } from '@/components/video-pane/pane-corner';
 import { StillSkeletonOverlay } from '@/components/video-pane/skeleton-overlay';
 import { useThumbnailSource } from '@/hooks/use-videos';
 import { t } from '@/locale';
+import type { VideoProgress } from '@/videos/analyse-pair';
 import { getThumbnailTimeMs } from '@/videos/files';
-import type { VideoProgress, VideoRole } from '@/videos/load-pair';
+import type { VideoRole } from '@/videos/roles';
 
 import { getAnalysedPercent } from '../describe-progress';
 

@@ -3,16 +3,18 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { findSession } from '@/crud/sessions';
+import type { Session } from '@/db/schema';
 import type { AnalysisParams } from '@/hooks/route-params';
 import { useServices } from '@/services/context';
 import { useComparison } from '@/stores';
+import type { PairProgress } from '@/videos/analyse-pair';
 import { VideoUnavailableError } from '@/videos/availability';
-import { type ComparisonProgress, type LoadedPair, loadPair } from '@/videos/load-pair';
+import { type LoadedPair, loadPair } from '@/videos/load-pair';
 
 const RESUME_POLL_INTERVAL_MS = 250;
 
 interface Analysis {
-    progress: ComparisonProgress | null;
+    progress: PairProgress | null;
     failure: 'videos.unavailable' | 'analysis.failed' | null;
 }
 
@@ -31,9 +33,9 @@ export function useAnalysis(): Analysis {
     const [progress, setProgress] = useState<Analysis['progress']>(null);
     const [failure, setFailure] = useState<Analysis['failure']>(null);
 
-    const openCompare = useEffectEvent((pair: LoadedPair) => {
+    const openCompare = useEffectEvent((pair: LoadedPair, session: Session | null) => {
         if (navigation.isFocused()) {
-            openComparison(pair, sessionId ? findSession(services.database, sessionId) : null);
+            openComparison(pair, session);
             requestLoop(loopTMs ? Number(loopTMs) : null);
             router.replace('/compare');
         }
@@ -41,14 +43,15 @@ export function useAnalysis(): Analysis {
 
     useEffect(() => {
         const abortController = new AbortController();
+        const session = sessionId ? findSession(services.database, sessionId) : null;
         const options = {
             signal: abortController.signal,
             onProgress: setProgress,
             waitUntilResumable: waitUntilForeground,
         };
 
-        loadPair(services, { referenceId, mineId }, options)
-            .then((pair) => openCompare(pair))
+        loadPair(services, { referenceId, mineId }, session, options)
+            .then((pair) => openCompare(pair, session))
             .catch((error: unknown) => {
                 if (!abortController.signal.aborted) {
                     setFailure(
@@ -60,7 +63,7 @@ export function useAnalysis(): Analysis {
             });
 
         return () => abortController.abort();
-    }, [services, referenceId, mineId]);
+    }, [services, referenceId, mineId, sessionId]);
 
     return { progress, failure };
 }

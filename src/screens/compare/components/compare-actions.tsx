@@ -7,16 +7,12 @@ import { useOpenRecording } from '@/hooks/use-open-recording';
 import { t } from '@/locale';
 import { getLoopSection } from '@/playback/loop-range';
 import type { PlaybackController } from '@/playback/playback-controller';
-import { type Comparison, getRangeScores, type Score, type TimeRange } from '@/scoring';
 import type { ActiveComparison } from '@/stores/comparison';
+import { getSectionScore } from '@/videos/section-score';
 
 interface CompareActionsProps {
     active: ActiveComparison;
     controller: PlaybackController;
-}
-
-function getSectionScore(comparison: Comparison | null, section: TimeRange): Score {
-    return comparison?.isAligned ? getRangeScores(comparison.series, section).overall : null;
 }
 
 export const CompareActions: FC<CompareActionsProps> = ({ active, controller }) => {

@@ -11,8 +11,8 @@ import { PaneLabel } from '@/components/video-pane/pane-label';
 import type { Video } from '@/db/schema';
 import { useIsImporting } from '@/hooks/use-pick-video';
 import { t } from '@/locale';
-import type { VideoRole } from '@/videos/load-pair';
 import { getVideoTitle } from '@/videos/names';
+import type { VideoRole } from '@/videos/roles';
 
 import { SlotPoster } from './slot-poster';
 

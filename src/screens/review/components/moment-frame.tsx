@@ -5,7 +5,7 @@ import { VideoPane } from '@/components/video-pane';
 import { StillSkeletonOverlay } from '@/components/video-pane/skeleton-overlay';
 import { useVideoFrame } from '@/hooks/use-videos';
 import type { ActiveComparison } from '@/stores/comparison';
-import type { VideoRole } from '@/videos/load-pair';
+import type { VideoRole } from '@/videos/roles';
 
 interface MomentFrameProps {
     active: ActiveComparison;

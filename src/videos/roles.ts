@@ -1,0 +1,3 @@
+export const VIDEO_ROLES = ['reference', 'mine'] as const;
+
+export type VideoRole = (typeof VIDEO_ROLES)[number];

@@ -1,0 +1,29 @@
+import { listSessions } from '@/crud/sessions';
+import { type Comparison, getRangeScores, type Score, type TimeRange } from '@/scoring';
+import type { Services } from '@/services';
+
+import { loadPair } from './load-pair';
+
+/** Null unless the videos are aligned, because the score would otherwise mean nothing. */
+export function getSectionScore(comparison: Comparison | null, section: TimeRange): Score {
+    return comparison?.isAligned ? getRangeScores(comparison.series, section).overall : null;
+}
+
+/** Scores `section` in the latest session of a reference. Rejects if its video is unavailable. */
+export async function findLatestSectionScore(
+    services: Services,
+    referenceId: string,
+    section: TimeRange,
+    signal: AbortSignal,
+): Promise<Score> {
+    const [session] = listSessions(services.database, { referenceId, offset: 0, limit: 1 });
+
+    if (!session) {
+        return null;
+    }
+
+    const options = { signal, onProgress: () => {}, waitUntilResumable: async () => {} };
+    const { comparison } = await loadPair(services, session, session, options);
+
+    return getSectionScore(comparison, section);
+}
