@@ -16,10 +16,9 @@ import {
     startRecording,
     swipeSessionOpen,
 } from './app/flows';
+import { countSegments } from './app/overlays';
 import { advanceTime, pressControl, renderApp } from './app/render-app';
 import { createServicesWithSessions } from './app/sessions';
-
-import { countSegments } from './app/overlays';
 
 describe('1. a fresh install', () => {
     test('has empty slots and a disabled Compare button', async () => {

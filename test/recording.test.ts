@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { listStoredVideos } from '@/crud/videos';
 import { findVideoPair } from '@/crud/video-pairs';
+import { listStoredVideos } from '@/crud/videos';
 import { createPoseTrack } from '@/scoring';
 
 import {

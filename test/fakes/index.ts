@@ -3,14 +3,14 @@ import initSqlJs from 'sql.js';
 
 import type { Services } from '@/services';
 
-import { createFakePoseDetector } from '../../dev/fakes/pose-detector';
-import { wrapSqlJsDatabase } from '../../dev/sql-js-database';
 import { FakeCamera } from './camera';
 import { FakeDialogs } from './dialogs';
 import { FakeAudio, FakeMusicPicker } from './music';
 import { FakeVideoLibrary } from './video-library';
 import { FakeVideoPlayer } from './video-player';
 import { FakeVideoStorage } from './video-storage';
+import { createFakePoseDetector } from '../../dev/fakes/pose-detector';
+import { wrapSqlJsDatabase } from '../../dev/sql-js-database';
 
 const DETECTOR_LATENCY_MS = 5;
 
