@@ -9,7 +9,11 @@ import { createDeviceDialogs } from './dialogs';
 import { createDeviceMusicPicker } from './music-picker';
 import { createDevicePoseDetector } from './pose-detector';
 import { createDeviceVideoLibrary } from './video-library';
-import { createDeviceVideoStorage, excludeDocumentsFromBackup } from './video-storage';
+import {
+    createDeviceVideoStorage,
+    deleteExtractedFrames,
+    excludeDocumentsFromBackup,
+} from './video-storage';
 import { createAudio } from '../players/audio';
 import { createVideoPlayer } from '../players/video-player';
 
@@ -18,6 +22,7 @@ export function createDeviceServices(): Services {
     const keyValueStorage = createMMKV();
 
     void excludeDocumentsFromBackup();
+    deleteExtractedFrames();
 
     return {
         database,

@@ -1,11 +1,15 @@
 import { File, Paths } from 'expo-file-system';
 
-import { createDeviceVideoStorage, excludeDocumentsFromBackup } from './video-storage';
+import {
+    createDeviceVideoStorage,
+    deleteExtractedFrames,
+    excludeDocumentsFromBackup,
+} from './video-storage';
 import { videoStorageModule } from '../../../modules/video-storage';
 
 // jest-expo supplies expo-file-system's own in-memory implementation.
 jest.mock('../../../modules/video-storage', () => ({
-    videoStorageModule: { excludeFromBackup: jest.fn() },
+    videoStorageModule: { excludeFromBackup: jest.fn(), writeFrame: jest.fn() },
 }));
 
 const storage = createDeviceVideoStorage();
@@ -67,4 +71,28 @@ test('deletes a file, and ignores a repeated deletion', async () => {
     storage.deleteFile(storage.getFileUri('imports/a.mov'));
 
     expect(storage.hasFile('imports/a.mov')).toBe(false);
+});
+
+describe('extracted frames', () => {
+    beforeEach(() => {
+        jest.mocked(videoStorageModule.writeFrame).mockImplementation(
+            async (_videoUri, tMs, jpegUri) => new File(jpegUri).write(`frame ${tMs}`),
+        );
+    });
+
+    test('do not overwrite each other', async () => {
+        const firstUri = await storage.extractFrame('file:///dance.mp4', 100);
+
+        await storage.extractFrame('file:///dance.mp4', 200);
+
+        expect(await new File(firstUri).text()).toBe('frame 100');
+    });
+
+    test('are removed by deleteExtractedFrames', async () => {
+        const jpegUri = await storage.extractFrame('file:///dance.mp4', 100);
+
+        deleteExtractedFrames();
+
+        expect(new File(jpegUri).exists).toBe(false);
+    });
 });
