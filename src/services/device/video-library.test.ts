@@ -42,6 +42,19 @@ describe('pickVideo', () => {
         });
     });
 
+    test('keeps the assetId of an asset that the library returns', async () => {
+        mockPickerResult = { canceled: false, assets: [{ uri: VIDEO_URI, assetId: '1/L0/001' }] };
+
+        expect(await library.pickVideo()).toMatchObject({ video: { assetId: '1/L0/001' } });
+    });
+
+    test('omits the assetId of an asset that the library does not return', async () => {
+        mockPickerResult = { canceled: false, assets: [{ uri: VIDEO_URI, assetId: '1/L0/001' }] };
+        mockLookupError = createCodedError('ERR_ASSET_NOT_FOUND');
+
+        expect(await library.pickVideo()).toMatchObject({ video: { assetId: null } });
+    });
+
     test('gives cancelled when the picker is closed', async () => {
         mockPickerResult = { canceled: true, assets: null };
 

@@ -26,8 +26,24 @@ async function hasFullReadAccess(): Promise<boolean> {
     return Platform.OS === 'ios' && (await getPermissionsAsync()).accessPrivileges === 'all';
 }
 
+async function isAssetMissing(assetId: string): Promise<boolean> {
+    if (!(await hasFullReadAccess())) {
+        return false;
+    }
+
+    try {
+        await new Asset(`ph://${assetId}`).getDuration();
+
+        return false;
+    } catch (error) {
+        return hasErrorCode(error, 'ERR_ASSET_NOT_FOUND');
+    }
+}
+
 export function createDeviceVideoLibrary(): VideoLibrary {
     return {
+        isAssetDeleted: isAssetMissing,
+
         async pickVideo() {
             if (!(await requestReadAccess())) {
                 return { status: 'denied' };
@@ -40,8 +56,13 @@ export function createDeviceVideoLibrary(): VideoLibrary {
             }
 
             const [{ uri, fileName = null, assetId = null }] = result.assets;
+            // PhotoKit does not return assets of the locked Hidden album, so they would count as deleted.
+            const isHidden = assetId !== null && (await isAssetMissing(assetId));
 
-            return { status: 'picked', video: { uri, fileName, assetId } };
+            return {
+                status: 'picked',
+                video: { uri, fileName, assetId: isHidden ? null : assetId },
+            };
         },
 
         async saveVideo(videoUri) {
@@ -50,20 +71,6 @@ export function createDeviceVideoLibrary(): VideoLibrary {
             }
 
             await Asset.create(videoUri);
-        },
-
-        async isAssetDeleted(assetId) {
-            if (!(await hasFullReadAccess())) {
-                return false;
-            }
-
-            try {
-                await new Asset(`ph://${assetId}`).getDuration();
-
-                return false;
-            } catch (error) {
-                return hasErrorCode(error, 'ERR_ASSET_NOT_FOUND');
-            }
         },
     };
 }
