@@ -5,6 +5,14 @@ import path from 'node:path';
 import { PROJECT_DIRECTORY } from './generate-native-projects';
 import { dependencies } from '../../package.json';
 
+/** Declared by Media3 and WorkManager, whose manifests only Gradle downloads. */
+const MAVEN_PERMISSIONS = [
+    'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.FOREGROUND_SERVICE',
+    'android.permission.RECEIVE_BOOT_COMPLETED',
+    'android.permission.WAKE_LOCK',
+];
+
 function findLibraryManifests(): string[] {
     const moduleNames = fs.readdirSync(path.join(PROJECT_DIRECTORY, 'modules'));
     const libraryDirectories = [
@@ -19,10 +27,7 @@ function findLibraryManifests(): string[] {
         .filter((manifestPath) => fs.existsSync(manifestPath));
 }
 
-/**
- * Merges the permissions of the app, its npm dependencies and modules/, as Gradle does.
- * The manifests of Maven artifacts are not available without the Android SDK's build.
- */
+/** Merges the permissions of the app, its dependencies and modules/, as Gradle does. */
 export async function readAndroidPermissions(
     outputDirectory: string,
     buildType: 'debug' | 'release',
@@ -36,7 +41,10 @@ export async function readAndroidPermissions(
         ),
     );
     const elements = documents.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
-    const names = new Set(elements.map((element) => element.$['android:name']));
+    const names = new Set([
+        ...MAVEN_PERMISSIONS,
+        ...elements.map((element) => element.$['android:name']),
+    ]);
 
     elements
         .filter((element) => element.$['tools:node'] === 'remove')

@@ -62,6 +62,7 @@ describe('Android', () => {
             'READ_MEDIA_AUDIO',
             'RECORD_AUDIO',
             'VIBRATE',
+            'WAKE_LOCK',
             'WRITE_EXTERNAL_STORAGE',
         ]);
     });
