@@ -1,5 +1,5 @@
 import { SAMPLE_FPS } from './pose-track';
-import { isScored } from './score-series';
+import { countScore, isScored } from './score-series';
 
 /** Half of the 1 s window, in frames. */
 const WINDOW_RADIUS = SAMPLE_FPS / 2;
@@ -42,9 +42,8 @@ function sumWindows(values: Float32Array): Float32Array {
 export function findWorstFrameIndex(overall: Float32Array): number | null {
     const scores = removeGlitches(overall);
     const scoreSums = sumWindows(scores.map((score) => score || 0));
-    const averages = sumWindows(scores.map((score) => (isScored(score) ? 1 : 0))).map(
-        (scoredCount, index) =>
-            scoredCount >= WINDOW_RADIUS ? scoreSums[index] / scoredCount : Infinity,
+    const averages = sumWindows(scores.map(countScore)).map((scoredCount, index) =>
+        scoredCount >= WINDOW_RADIUS ? scoreSums[index] / scoredCount : Infinity,
     );
     const tieLimit = Math.min(...averages) + TIE_TOLERANCE;
     const firstIndex = averages.findIndex((average) => average < tieLimit);

@@ -169,7 +169,7 @@ describe('time', () => {
             offsetMs: -1000,
         });
 
-        expect(scoredRange).toEqual({ startMs: 1000, endMs: 4900 });
+        expect(scoredRange).toEqual({ startMs: 1000, endMs: 5000 });
     });
 
     test('scores only the section', () => {
@@ -177,7 +177,7 @@ describe('time', () => {
             section: { startMs: 2000, endMs: 5000 },
         });
 
-        expect(scoredRange).toEqual({ startMs: 2000, endMs: 4900 });
+        expect(scoredRange).toEqual({ startMs: 2000, endMs: 5000 });
     });
 
     test.each([20_000, -20_000])(

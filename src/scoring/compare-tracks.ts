@@ -3,11 +3,11 @@ import { findWorstFrameIndex } from './biggest-gap';
 import { subtractPoses } from './differences';
 import { sliceDirections } from './directions';
 import { findFiniteRange, getFrameRange } from './frame-range';
-import { clamp, computeMean } from './math';
+import { clamp } from './math';
 import { SAMPLE_INTERVAL_MS } from './pose-track';
 import type { PreparedTrack } from './prepare-track';
 import { buildRecord, createRecord } from './records';
-import { getRangeScores, isScored } from './score-series';
+import { countScore, getRangeScores, isScored } from './score-series';
 import { runTask, type Task } from './task';
 import { type Comparison, PART_NAMES, type PartName, type Sync, type TimeRange } from './types';
 
@@ -34,8 +34,9 @@ function computePartScores(differences: Angles, partName: PartName): Float32Arra
 
     return proximal.map((differenceDeg, index) => {
         const meanDifferenceDeg = (differenceDeg + distal[index]) / 2;
+        const score = 100 - (meanDifferenceDeg * 100) / ZERO_SCORE_DIFFERENCE_DEG;
 
-        return Math.max(100 - (meanDifferenceDeg * 100) / ZERO_SCORE_DIFFERENCE_DEG, 0);
+        return score < 0 ? 0 : score;
     });
 }
 
@@ -46,20 +47,34 @@ function computeOverallScores({
     leftLeg,
     rightLeg,
 }: PartSeries): Float32Array {
-    return torso.map((torsoScore, index) =>
-        computeMean([leftArm[index], rightArm[index], torsoScore, leftLeg[index], rightLeg[index]]),
-    );
+    // Unrolled, because an array for each frame would triple the cost without a JIT.
+    return torso.map((torsoScore, index) => {
+        const leftArmScore = leftArm[index];
+        const rightArmScore = rightArm[index];
+        const leftLegScore = leftLeg[index];
+        const rightLegScore = rightLeg[index];
+        const sum =
+            (torsoScore || 0) +
+            (leftArmScore || 0) +
+            (rightArmScore || 0) +
+            (leftLegScore || 0) +
+            (rightLegScore || 0);
+        const scoredCount =
+            countScore(torsoScore) +
+            countScore(leftArmScore) +
+            countScore(rightArmScore) +
+            countScore(leftLegScore) +
+            countScore(rightLegScore);
+
+        return sum / scoredCount;
+    });
 }
 
-function findScoredRange(
-    overall: Float32Array,
-    getTimeMs: (index: number) => number,
-): TimeRange | null {
+function findScoredRange(overall: Float32Array, overlap: TimeRange): TimeRange | null {
     const { startIndex, endIndex } = findFiniteRange(overall);
+    const endMs = Math.min(endIndex * SAMPLE_INTERVAL_MS, overlap.endMs);
 
-    return endIndex > startIndex
-        ? { startMs: getTimeMs(startIndex), endMs: getTimeMs(endIndex - 1) }
-        : null;
+    return endIndex > startIndex ? { startMs: startIndex * SAMPLE_INTERVAL_MS, endMs } : null;
 }
 
 /** Scores the overlap of the two videos under the given sync, or only its part within `section`. */
@@ -75,13 +90,12 @@ export function* buildComparison(
         endMs: clamp(section?.endMs ?? Infinity, overlap.startMs, overlap.endMs),
     });
     // Only the frames of frameRange are computed, so indices below count from its start.
-    const getTimeMs = (index: number): number =>
-        (frameRange.startIndex + index) * SAMPLE_INTERVAL_MS;
+    const startMs = frameRange.startIndex * SAMPLE_INTERVAL_MS;
     const differences = yield* subtractPoses(
         sliceDirections(reference.directions, frameRange),
         mine.directions,
         {
-            offsetMs: offsetMs + getTimeMs(0),
+            offsetMs: offsetMs + startMs,
             isMirrored,
         },
     );
@@ -109,9 +123,9 @@ export function* buildComparison(
         isAligned,
         ...getRangeScores(series, overlap),
         overlap,
-        scoredRange: findScoredRange(scores.overall, getTimeMs),
+        scoredRange: findScoredRange(series.overall, overlap),
         series,
-        worstTMs: worstIndex === null ? null : getTimeMs(worstIndex),
+        worstTMs: worstIndex === null ? null : startMs + worstIndex * SAMPLE_INTERVAL_MS,
     };
 }
 

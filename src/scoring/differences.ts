@@ -10,17 +10,24 @@ import type { Sync } from './types';
 
 export type FramePairing = Pick<Sync, 'offsetMs' | 'isMirrored'>;
 
-/**
- * Returns a function from a reference frame index to Mine's direction of `segmentName` minus the
- * reference's, wrapped to the shorter way round. Mine is interpolated between its frames.
- */
-export function createDifferenceReader(
+/** Returns the reference's directions that are compared with the user's `segmentName`. */
+function getReferenceDirections(
     reference: Directions,
+    segmentName: SegmentName,
+    { isMirrored }: FramePairing,
+): Float32Array {
+    return reference[isMirrored ? getOppositeName(segmentName) : segmentName];
+}
+
+/**
+ * Returns a function that subtracts the reference's direction at a frame from Mine's direction of
+ * `segmentName`, the shorter way round. Mine is interpolated between its frames.
+ */
+function createDirectionSubtractor(
     mine: Directions,
     segmentName: SegmentName,
     { offsetMs, isMirrored }: FramePairing,
-): (frameIndex: number) => number {
-    const referenceValues = reference[isMirrored ? getOppositeName(segmentName) : segmentName];
+): (referenceDeg: number, frameIndex: number) => number {
     const referenceSign = isMirrored ? -1 : 1;
     const mineValues = mine[segmentName];
     const lag = offsetMs / SAMPLE_INTERVAL_MS;
@@ -29,15 +36,26 @@ export function createDifferenceReader(
     const farWeight = Math.abs(lag - nearLag);
     const wrapDifference = segmentName === 'shoulderLine' ? wrapLineAngle : wrapAngle;
 
-    return (frameIndex) => {
+    return (referenceDeg, frameIndex) => {
         const nearValue = mineValues[frameIndex + nearLag];
         const step =
             farWeight && (wrapDifference(mineValues[frameIndex + farLag] - nearValue) || 0);
 
-        return wrapDifference(
-            nearValue + farWeight * step - referenceSign * referenceValues[frameIndex],
-        );
+        return wrapDifference(nearValue + farWeight * step - referenceSign * referenceDeg);
     };
+}
+
+/** Returns a function from a reference frame index to the difference in `segmentName`'s direction. */
+export function createDifferenceReader(
+    reference: Directions,
+    mine: Directions,
+    segmentName: SegmentName,
+    pairing: FramePairing,
+): (frameIndex: number) => number {
+    const referenceDirections = getReferenceDirections(reference, segmentName, pairing);
+    const subtractDirection = createDirectionSubtractor(mine, segmentName, pairing);
+
+    return (frameIndex) => subtractDirection(referenceDirections[frameIndex], frameIndex);
 }
 
 export function* subtractPoses(
@@ -45,9 +63,10 @@ export function* subtractPoses(
     mine: Directions,
     pairing: FramePairing,
 ): Task<Angles> {
-    const frameIndices = reference.spine.map((_, frameIndex) => frameIndex);
     const directionDifferences = yield* buildRecord(SEGMENT_NAMES, (name) =>
-        frameIndices.map(createDifferenceReader(reference, mine, name, pairing)),
+        getReferenceDirections(reference, name, pairing).map(
+            createDirectionSubtractor(mine, name, pairing),
+        ),
     );
 
     return yield* computeAngles(directionDifferences);

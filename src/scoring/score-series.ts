@@ -10,6 +10,11 @@ export function isScored(value: number): boolean {
     return value >= 0;
 }
 
+/** Returns 1 for a score and 0 for the NaN of an unscored frame. */
+export function countScore(value: number): number {
+    return value >= 0 ? 1 : 0;
+}
+
 function roundScore(value: number): Score {
     'worklet';
 

@@ -48,7 +48,7 @@ export type ScoreSeries = Record<PartName | 'overall', Float32Array>;
 export interface Comparison extends Sync, Scores {
     /** The span in which both videos have a frame. */
     overlap: TimeRange;
-    /** From the first to the last scored frame; null when no frame is scored. */
+    /** From the first scored frame to the end of the last; null when no frame is scored. */
     scoredRange: TimeRange | null;
     series: ScoreSeries;
     /** Centre of the biggest gap; null when no window has enough scored frames. */

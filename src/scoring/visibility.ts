@@ -1,6 +1,6 @@
 import { type PoseTrack, VALUES_PER_FRAME, VALUES_PER_JOINT } from './pose-track';
 
-export const MIN_JOINT_CONFIDENCE = 0.3;
+const MIN_JOINT_CONFIDENCE = 0.3;
 
 const MAX_EMPTY_FRAME_RATIO = 0.8;
 
