@@ -2,7 +2,7 @@ import { listSessions, saveSession } from '@/crud/sessions';
 import { prepareDatabase } from '@/db';
 import { LESSONS } from '@/lessons';
 import type { Services } from '@/services';
-import { saveLessonVideo } from '@/videos/import-video';
+import { saveLessonVideo } from '@/videos/save-lesson-video';
 import { storeRecording } from '@/videos/store-recording';
 import dayjs from 'dayjs';
 
@@ -46,6 +46,7 @@ export async function seedHistory(services: Services): Promise<void> {
                     leftLeg: overall - 3,
                     rightLeg: overall + 3,
                 },
+                wholeVideoScore: overall,
                 delayMs: 0,
                 playedMs: lesson.durationMs,
                 offsetMs: 0,

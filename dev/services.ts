@@ -59,6 +59,10 @@ export async function createPreviewServices(): Promise<Services> {
         createVideoPlayer: createClipPlayer,
         dialogs,
         systemSettings: {
+            setAppearance(appearance) {
+                document.body.style.colorScheme =
+                    appearance === 'system' ? 'light dark' : appearance;
+            },
             openAppSettings: () =>
                 dialogs.showAlert({
                     title: 'System settings',

@@ -20,6 +20,8 @@ import { countSegments } from './app/overlays';
 import { advanceTime, pressControl, renderApp } from './app/render-app';
 import { createServicesWithSessions } from './app/sessions';
 
+afterEach(() => onlineManager.setOnline(true));
+
 describe('1. a fresh install', () => {
     test('has empty slots and a disabled Compare button', async () => {
         await renderApp();
@@ -31,7 +33,7 @@ describe('1. a fresh install', () => {
 
     test('has no sessions', async () => {
         await renderApp();
-        await pressControl('History', 'tab');
+        await pressControl('History');
 
         expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
     });
@@ -165,7 +167,7 @@ describe('9. recording while music loops', () => {
 
 test('10. sessions of 62 and 70 give two points and "+8"', async () => {
     await renderApp(await createServicesWithSessions({ overall: 62 }, { overall: 70 }));
-    await pressControl('History', 'tab');
+    await pressControl('History');
 
     expect(screen.getAllByTestId('score-marker')).toHaveLength(2);
     expect(screen.getByText('vs. last time +8')).toBeOnTheScreen();
@@ -176,7 +178,7 @@ test('11. a comparison with a lesson works offline', async () => {
 
     const services = await renderApp();
 
-    await pressControl('Lessons', 'tab');
+    await pressControl('Lessons');
     await pressControl('Step touch');
     await pickMine(services, { content: 'mine', track: loadLessonTrack(LESSONS[0]) });
     await openCompare();
@@ -188,7 +190,7 @@ test('12. swiping a session away recomputes the graph and the indicator', async 
     await renderApp(
         await createServicesWithSessions({ overall: 65 }, { overall: 62 }, { overall: 70 }),
     );
-    await pressControl('History', 'tab');
+    await pressControl('History');
     await swipeSessionOpen('session-2');
     await pressControl('Delete session');
 

@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { findPoseTrack } from '@/crud/pose-tracks';
 import { createPoseTrack } from '@/scoring';
@@ -102,9 +103,36 @@ test('loses no frame to a minute in the background', async () => {
     await changeAppState('active');
     await waitForCompare();
 
-    expect(findPoseTrack(services.database, 'reference')).toEqual(
-        findPoseTrack(services.database, 'mine'),
-    );
+    expect(findPoseTrack(services.database, 'reference')).toEqual(DANCE);
+});
+
+test('analyses a video once when it is in both slots', async () => {
+    const services = await renderFilledSlots();
+    const detect = jest.spyOn(services.poseDetector, 'detect');
+
+    await pickMine(services, { content: 'reference', track: DANCE });
+    await openCompare();
+
+    expect(detect).toHaveBeenCalledTimes(300);
+});
+
+test('uses a finished analysis that cannot be cached', async () => {
+    const { sqlite } = await renderFilledSlots();
+
+    sqlite.run('pragma query_only = on');
+    await openCompare();
+
+    expect(screen.getByLabelText('Overall score 100')).toBeOnTheScreen();
+});
+
+test('opens Compare when a sheet that covered the finished analysis closes', async () => {
+    await renderFilledSlots();
+    await pressControl('Compare');
+    act(() => router.navigate('/mine-source'));
+    await advanceTime(5000);
+    await pressControl('Close');
+
+    expect(screen).toHavePathname('/compare');
 });
 
 test('reports a video that was deleted after it was picked', async () => {

@@ -70,6 +70,33 @@ test('returns to A when B is dragged behind the playhead during playback', async
     expect(minePlayer.timeMs).toBeLessThan(100);
 });
 
+test('enters the loop when A is dragged ahead of the playhead during playback', async () => {
+    const { minePlayer } = await renderCompare();
+
+    await playFor(500);
+    await dragGesture('loop-handle-A', { translationX: 200 });
+    await advanceTime(500);
+
+    expect(minePlayer.timeMs).toBe(20_500);
+});
+
+test('keeps the handles of a loop that is off when the delay changes', async () => {
+    await renderCompare(createLeftArmFault(12_000));
+    await pressControl('Jump to biggest gap');
+    for (const switchName of ['Loop', 'Delay', 'Loop']) {
+        await pressControl(switchName, 'switch');
+    }
+
+    expect(screen.getByText('Loop 0:10.5 – 0:13.5')).toBeOnTheScreen();
+});
+
+test('still shows a score at the end of the shorter video', async () => {
+    await renderCompare(createDanceTrack({ durationMs: 4000 }));
+    await scrubTo(30_000);
+
+    expect(screen.getByLabelText('Overall score 100')).toBeOnTheScreen();
+});
+
 test('lets a screen reader move a loop handle', async () => {
     await renderCompare();
     await adjustControl('Loop start A', 'increment');
@@ -142,9 +169,9 @@ describe('defaults from Settings', () => {
     async function renderCompareAfter(changeSetting: () => Promise<void>) {
         const services = await renderFilledSlots();
 
-        await pressControl('Settings', 'tab');
+        await pressControl('Settings');
         await changeSetting();
-        await pressControl('Home', 'tab');
+        await pressControl('Home');
         await openCompare();
 
         return services.getOpenPlayers();

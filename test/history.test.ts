@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { Session } from '@/db/schema';
@@ -54,7 +55,7 @@ test('returns to all sessions when the last filtered one is deleted', async () =
 
 test('lets a screen reader delete a session', async () => {
     await renderHistory({});
-    fireEvent(screen.getByRole('button', { name: 'Routine' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('button', { name: /^Routine,/ }), 'accessibilityAction', {
         nativeEvent: { actionName: 'delete' },
     });
     await advanceTime();
@@ -68,6 +69,7 @@ test('deleting a session keeps its videos', async () => {
     await swipeSessionOpen('session-0');
     await pressControl('Delete session');
 
+    expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
     expect(videoStorage.listFiles('imports')).toHaveLength(2);
 });
 
@@ -76,9 +78,17 @@ test('does not open a session whose library video was deleted', async () => {
 
     videoLibrary.deletedAssetIds.add('Attempt-asset');
     await changeAppState('active');
-    await pressControl('Video unavailable');
+    await pressControl(/Video unavailable/);
 
     expect(screen).toHavePathname('/history');
+});
+
+test('dates a session afresh after a night in the background', async () => {
+    await renderHistory({ createdAt: new Date().toISOString() });
+    jest.setSystemTime(dayjs().add(1, 'day').toDate());
+    await changeAppState('active');
+
+    expect(screen.getByLabelText(/^Routine, Yesterday,/)).toBeOnTheScreen();
 });
 
 describe('renaming a reference', () => {
@@ -101,7 +111,7 @@ describe('renaming a reference', () => {
         await renderRenameForm(name);
         await pressControl('Save');
 
-        expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+        expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
     });
 
     test('refuses a blank name', async () => {

@@ -43,7 +43,7 @@ test('shows the error screen rather than an empty list when a read fails', async
 
     jest.spyOn(console, 'error').mockImplementation();
     sqlite.run('drop table sessions');
-    await pressControl('History', 'tab');
+    await pressControl('History');
 
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });

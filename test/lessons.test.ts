@@ -41,7 +41,7 @@ test('loads no lesson track at launch or for the list', async () => {
     const loaders = LESSONS.map((lesson) => jest.spyOn(lesson, 'loadTrackData'));
 
     await renderApp();
-    await pressControl('Lessons', 'tab');
+    await pressControl('Lessons');
 
     expect(loaders.flatMap((loader) => loader.mock.calls)).toEqual([]);
 });
@@ -62,7 +62,7 @@ test('shows the best score of a lesson', async () => {
     await openCompare();
     await playFor(3000);
     await pressControl('Back');
-    await pressControl('Lessons', 'tab');
+    await pressControl('Lessons');
 
     expect(screen.getByLabelText('Best 100')).toBeOnTheScreen();
     expect(screen.getByText('1 of 20 scored')).toBeOnTheScreen();

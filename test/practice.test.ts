@@ -14,6 +14,8 @@ import { getSessions } from './app/sessions';
 import type { FakeServices } from './fakes';
 import { createDanceTrack, shiftTrack } from './tracks';
 
+const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
+
 /** Opens Practice and loops 10.5–13.5 s. */
 async function openPracticeLoop() {
     await pressControl('Practise with the reference');
@@ -46,7 +48,18 @@ describe('Practice', () => {
         await pressControl('Practise with the reference');
         await pressControl('Mirror', 'switch');
 
-        expect(screen.getByText('Practice · Mirrored')).toBeOnTheScreen();
+        expect(screen.getByTestId('pane-content', { hidden: true })).toHaveStyle(MIRRORED_STYLE);
+    });
+
+    test('keeps the reference mirrored while recording', async () => {
+        await renderFilledSlots();
+        await pressControl('Practise with the reference');
+        await pressControl('Mirror', 'switch');
+        await pressControl('Record');
+
+        expect(screen.getByTestId('recording-reference', { hidden: true })).toHaveStyle(
+            MIRRORED_STYLE,
+        );
     });
 
     test('starts an active loop at A', async () => {

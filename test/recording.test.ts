@@ -151,6 +151,14 @@ test('recovers a recording that a full disk refused, once there is space', async
     services.videoStorage.freeBytes = 10e9;
     await restartApp(services);
 
-    expect(services.dialogs.shown).toMatchObject([{ title: 'Couldn’t save your take yet' }]);
     expect(screen.getByText('Recording · 0:05')).toBeOnTheScreen();
+});
+
+test('says so when a full disk refuses the recording', async () => {
+    const { videoStorage, dialogs } = await renderMidRecording();
+
+    videoStorage.freeBytes = 0;
+    await pressControl('Stop recording');
+
+    expect(dialogs.shown).toMatchObject([{ title: 'Couldn’t save your take yet' }]);
 });

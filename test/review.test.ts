@@ -9,7 +9,7 @@ import {
     renderCompare,
 } from './app/flows';
 import { pressControl } from './app/render-app';
-import { createDanceTrack, shiftTrack } from './tracks';
+import { createDanceTrack, rotateJoint, shiftTrack } from './tracks';
 
 test('names the limb and time of a weak moment', async () => {
     await renderCompare(createLeftArmFault(12_000));
@@ -65,18 +65,31 @@ test('gives no correction for videos that are not aligned', async () => {
     expect(screen.queryByText('Work on these')).not.toBeOnTheScreen();
 });
 
-test('shows the gain over the earlier best', async () => {
-    const { services } = await renderCompare(createLeftArmFault(1500));
+test.each([
+    { elbowErrorDeg: 0, badgeText: 'New best · +5' },
+    { elbowErrorDeg: 30, badgeText: 'Matches your best' },
+    { elbowErrorDeg: 48, badgeText: '−3 vs. your best' },
+])(
+    'shows "$badgeText" against the whole of the earlier best',
+    async ({ elbowErrorDeg, badgeText }) => {
+        // This scores 90 in its first half, which is played, and 95 as a whole.
+        const earlierTrack = rotateJoint(DANCE, {
+            jointName: 'leftElbow',
+            angleDeg: 60,
+            endMs: 15_000,
+        });
+        const laterTrack = rotateJoint(DANCE, { jointName: 'leftElbow', angleDeg: elbowErrorDeg });
+        const { services } = await renderCompare(earlierTrack);
 
-    // Of the 30 played frames, 10 score 87 and 20 score 100, so the session scores 96.
-    await playFor(3000);
-    await pressControl('Back');
-    await pickMine(services, { content: 'better', track: DANCE });
-    await openCompare();
-    await pressControl('Review');
+        await playFor(3000);
+        await pressControl('Back');
+        await pickMine(services, { content: 'later', track: laterTrack });
+        await openCompare();
+        await pressControl('Review');
 
-    expect(screen.getByText('New best · +4')).toBeOnTheScreen();
-});
+        expect(screen.getByText(badgeText)).toBeOnTheScreen();
+    },
+);
 
 test('opens Recording from "Record again"', async () => {
     await renderCompare();

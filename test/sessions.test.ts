@@ -105,9 +105,9 @@ test('tells the user when the session cannot be saved', async () => {
 test('shows a new session in History', async () => {
     await renderCompare();
     await playAndLeave(3000);
-    await pressControl('History', 'tab');
+    await pressControl('History');
 
-    expect(screen.getByText(/^Today, \d\d:\d\d · 0:03 of 0:30$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Routine, Today, \d\d:\d\d, 0:03 of 0:30,/)).toBeOnTheScreen();
 });
 
 describe('a reopened session', () => {
@@ -117,7 +117,7 @@ describe('a reopened session', () => {
             '/history',
         );
 
-        await pressControl('Routine');
+        await pressControl(/^Routine,/);
         await waitForCompare();
 
         return services;

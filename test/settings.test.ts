@@ -17,7 +17,7 @@ test('keeps a setting after a restart', async () => {
 
     await pressControl('0.75×', 'radio');
     await restartApp(services);
-    await pressControl('Settings', 'tab');
+    await pressControl('Settings');
 
     expect(screen.getByRole('radio', { name: '0.75×' })).toBeChecked();
 });
@@ -30,6 +30,12 @@ test('applies the light appearance', async () => {
     await pressControl('Light', 'radio');
 
     expect(setTheme).toHaveBeenLastCalledWith('light');
+});
+
+test("gives the system's alerts and keyboard the app's appearance", async () => {
+    const { systemSettings } = await renderSettings();
+
+    expect(systemSettings.setAppearance).toHaveBeenLastCalledWith('dark');
 });
 
 test.each([
@@ -57,7 +63,7 @@ describe('Delete all history', () => {
     test('empties History when confirmed', async () => {
         await renderSettings(true);
         await pressControl('Delete all history');
-        await pressControl('History', 'tab');
+        await pressControl('History');
 
         expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
     });
@@ -104,8 +110,8 @@ describe('Storage', () => {
     test('leaves the sessions of a deleted video in History', async () => {
         await requestVideoDeletion(true);
         await pressControl('Back');
-        await pressControl('History', 'tab');
+        await pressControl('History');
 
-        expect(screen.getAllByText('Video unavailable')).toHaveLength(2);
+        expect(screen.getAllByLabelText(/Video unavailable/)).toHaveLength(2);
     });
 });

@@ -50,12 +50,7 @@ export function createFakeVideoLibrary(): VideoLibrary {
             return choice === 'disk' ? pickFileFromDisk() : choice;
         },
 
-        async saveVideo() {
-            if (hasScenario('librarySaveDenied')) {
-                throw new Error('scenario librarySaveDenied');
-            }
-        },
-
+        saveVideo: async () => (hasScenario('librarySaveDenied') ? 'denied' : 'saved'),
         isAssetDeleted: async () => false,
     };
 }

@@ -97,14 +97,23 @@ test.each([
     );
 });
 
-test('stops and releases the decoder when aborted', async () => {
-    const { detect, releaseDecoder, abortController, finishAnalysis } = startAnalysis(60_000);
+describe('when aborted', () => {
+    async function abortAnalysis() {
+        const analysis = startAnalysis(60_000);
 
-    abortController.abort();
+        analysis.abortController.abort();
+        await expect(analysis.finishAnalysis()).rejects.toThrow('aborted');
 
-    await expect(finishAnalysis()).rejects.toThrow('aborted');
-    expect(detect).toHaveBeenCalledTimes(2);
-    expect(releaseDecoder).toHaveBeenCalledWith('video');
+        return analysis;
+    }
+
+    test('requests no further frame', async () => {
+        expect((await abortAnalysis()).detect).toHaveBeenCalledTimes(2);
+    });
+
+    test('releases the decoder', async () => {
+        expect((await abortAnalysis()).releaseDecoder).toHaveBeenCalledWith('video');
+    });
 });
 
 test('reports progress at most 10 times a second', async () => {

@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import type { ColorName, TextVariant } from '@/theme';
 
@@ -18,11 +18,7 @@ interface TextProps extends NativeTextProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    text: (variant: TextVariant, color: ColorName) => ({
-        ...theme.typography[variant],
-        color: theme.colors[color],
-        flexShrink: 1,
-    }),
+    text: (variant: TextVariant) => ({ ...theme.typography[variant], flexShrink: 1 }),
     centered: { textAlign: 'center' },
     numeric: { fontVariant: ['tabular-nums'] },
 }));
@@ -35,16 +31,23 @@ export const Text: FC<TextProps> = ({
     isCompact,
     style,
     ...textProps
-}) => (
-    <NativeText
-        maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-        numberOfLines={isCompact ? 1 : undefined}
-        style={[
-            styles.text(variant, color),
-            isCentered && styles.centered,
-            isNumeric && styles.numeric,
-            style,
-        ]}
-        {...textProps}
-    />
-);
+}) => {
+    // React sets the colour. Unistyles' native update would go stale, because the two themes
+    // swap the values of `text` and `onPrimary`, and React then sees no change between them.
+    const { theme } = useUnistyles();
+
+    return (
+        <NativeText
+            maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+            numberOfLines={isCompact ? 1 : undefined}
+            style={[
+                styles.text(variant),
+                { color: theme.colors[color] },
+                isCentered && styles.centered,
+                isNumeric && styles.numeric,
+                style,
+            ]}
+            {...textProps}
+        />
+    );
+};

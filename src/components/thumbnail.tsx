@@ -1,17 +1,15 @@
-import { Image } from 'expo-image';
 import type { FC } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from './icon';
+import { Picture, type PictureSource } from './picture';
 
 interface ThumbnailProps {
-    /** A URI or an asset module. Null, or an image that fails to load, leaves a camera icon. */
-    source: string | number | null;
+    /** Null, or an image that fails to load, leaves a camera icon. */
+    source: PictureSource;
     style: ViewStyle;
 }
-
-const IMAGE_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 const styles = StyleSheet.create((theme) => ({
     frame: {
@@ -25,6 +23,6 @@ const styles = StyleSheet.create((theme) => ({
 export const Thumbnail: FC<ThumbnailProps> = ({ source, style }) => (
     <View style={[styles.frame, style]} aria-hidden>
         <Icon name="camera" size={20} color="secondaryText" />
-        <Image source={source} recyclingKey={String(source)} style={IMAGE_STYLE} />
+        <Picture source={source} recyclingKey={String(source)} />
     </View>
 );

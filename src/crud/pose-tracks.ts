@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db';
 import { poseTracks } from '@/db/schema';
@@ -17,6 +17,10 @@ export function savePoseTrack(database: Database, videoId: string, track: PoseTr
     database
         .insert(poseTracks)
         .values(row)
-        .onConflictDoUpdate({ target: poseTracks.videoId, set: row })
+        // `excluded` avoids binding the bytes a second time.
+        .onConflictDoUpdate({
+            target: poseTracks.videoId,
+            set: { ...row, data: sql`excluded.data` },
+        })
         .run();
 }

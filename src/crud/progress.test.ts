@@ -1,13 +1,17 @@
-import { createServicesWithSessions, createSessionRow } from '../../test/app/sessions';
 import { findEarlierBestScore, getBestScores } from './progress';
 import { deleteAllHistory, deleteSession, saveSession } from './sessions';
+import { createServicesWithSessions, createSessionRow } from '../../test/app/sessions';
 
 test.each([
-    { rival: 'a complete session', overrides: { coverageRatio: 0.8 }, expectedScore: 90 },
-    { rival: 'a session that covers 79%', overrides: { coverageRatio: 0.79 }, expectedScore: 60 },
-    { rival: 'an unaligned session', overrides: { isAligned: false }, expectedScore: 60 },
+    { otherSession: 'a complete session', overrides: { coverageRatio: 0.8 }, expectedScore: 90 },
+    {
+        otherSession: 'a session that covers 79%',
+        overrides: { coverageRatio: 0.79 },
+        expectedScore: 60,
+    },
+    { otherSession: 'an unaligned session', overrides: { isAligned: false }, expectedScore: 60 },
 ])(
-    'is $expectedScore for a complete 60 and a 90 in $rival',
+    'is $expectedScore for a complete 60 and a 90 in $otherSession',
     async ({ overrides, expectedScore }) => {
         const { database } = await createServicesWithSessions(
             { overall: 60 },
@@ -50,9 +54,9 @@ test('is cleared with all history', async () => {
 
 test('the earlier best excludes the same video and later sessions', async () => {
     const { database } = await createServicesWithSessions(
-        { mineId: 'First', overall: 60 },
-        { mineId: 'Second', overall: 80 },
-        { mineId: 'Third', overall: 90, createdAt: '2026-06-01T00:00:00.000Z' },
+        { mineId: 'First', wholeVideoScore: 60 },
+        { mineId: 'Second', wholeVideoScore: 80 },
+        { mineId: 'Third', wholeVideoScore: 90, createdAt: '2026-06-01T00:00:00.000Z' },
     );
     const session = {
         referenceId: 'Routine',

@@ -1,4 +1,4 @@
-import { and, eq, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, lt, max, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db';
 import { progressEntries, type Session } from '@/db/schema';
@@ -18,6 +18,7 @@ export function saveProgressEntry(database: Database, session: Session): void {
         referenceId: session.referenceId,
         mineId: session.mineId,
         score: session.overall,
+        wholeVideoScore: session.wholeVideoScore,
         isComplete: session.isAligned && session.coverageRatio >= MIN_FULL_COVERAGE_RATIO,
         createdAt: session.createdAt,
     };
@@ -40,7 +41,7 @@ export function getBestScores(database: Database): Record<string, number | null 
     return Object.fromEntries(rows.map((row) => [row.referenceId, row.bestScore]));
 }
 
-/** Returns the best score that videos other than `mineId` reached before `createdAt`. */
+/** Returns the best `wholeVideoScore` that videos other than `mineId` reached before `createdAt`. */
 export function findEarlierBestScore(
     database: Database,
     { referenceId, mineId, createdAt }: Pick<Session, 'referenceId' | 'mineId' | 'createdAt'>,
@@ -50,7 +51,11 @@ export function findEarlierBestScore(
         ne(progressEntries.mineId, mineId),
         lt(progressEntries.createdAt, createdAt),
     );
-    const [row] = database.select({ bestScore }).from(progressEntries).where(isEarlierEntry).all();
+    const [row] = database
+        .select({ bestScore: max(progressEntries.wholeVideoScore) })
+        .from(progressEntries)
+        .where(isEarlierEntry)
+        .all();
 
     return row.bestScore;
 }

@@ -1,4 +1,14 @@
-import { and, desc, eq, getTableColumns, isNotNull, max, notInArray, or } from 'drizzle-orm';
+import {
+    and,
+    desc,
+    eq,
+    getTableColumns,
+    isNotNull,
+    max,
+    notInArray,
+    or,
+    type SQL,
+} from 'drizzle-orm';
 
 import type { Database } from '@/db';
 import { progressEntries, type Session, sessions, type Video, videos } from '@/db/schema';
@@ -13,6 +23,12 @@ interface SessionListOptions {
 }
 
 const newestFirst = desc(sessions.createdAt);
+
+function findNewestMatch(database: Database, condition: SQL | undefined): Session | null {
+    const query = database.select().from(sessions).where(condition).orderBy(newestFirst);
+
+    return query.limit(1).get() ?? null;
+}
 
 export function findSession(database: Database, id: string): Session | null {
     return database.select().from(sessions).where(eq(sessions.id, id)).get() ?? null;
@@ -38,9 +54,20 @@ export function findLatestSession(database: Database, excludedVideoIds: string[]
         notInArray(sessions.referenceId, excludedVideoIds),
         notInArray(sessions.mineId, excludedVideoIds),
     );
-    const query = database.select().from(sessions).where(usesOtherVideos).orderBy(newestFirst);
 
-    return query.limit(1).get() ?? null;
+    return findNewestMatch(database, usesOtherVideos);
+}
+
+export function findLatestWholeVideoSession(
+    database: Database,
+    referenceId: string,
+): Session | null {
+    const isWholeVideo = and(
+        eq(sessions.referenceId, referenceId),
+        isNotNull(sessions.wholeVideoScore),
+    );
+
+    return findNewestMatch(database, isWholeVideo);
 }
 
 export function listSessionsOfVideo(database: Database, videoId: string): Session[] {

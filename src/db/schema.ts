@@ -65,6 +65,8 @@ export const sessions = sqliteTable(
         referenceName: text('reference_name').notNull(),
         overall: integer('overall').notNull(),
         parts: text('parts', { mode: 'json' }).$type<PartScores>().notNull(),
+        /** Mean over every scored frame, played or not. Null for a section or if not aligned. */
+        wholeVideoScore: integer('whole_video_score'),
         delayMs: integer('delay_ms').notNull(),
         playedMs: integer('played_ms').notNull(),
         offsetMs: integer('offset_ms').notNull(),
@@ -90,6 +92,7 @@ export const progressEntries = sqliteTable(
         referenceId: createVideoIdColumn('reference_id'),
         mineId: createVideoIdColumn('mine_id'),
         score: integer('score').notNull(),
+        wholeVideoScore: integer('whole_video_score'),
         isComplete: integer('is_complete', { mode: 'boolean' }).notNull(),
         createdAt: text('created_at').notNull(),
     },

@@ -15,6 +15,8 @@ export type RecordingParams = {
     sectionStartMs?: string;
     sectionEndMs?: string;
     previousSectionScore?: string;
+    /** Shows the reference mirrored, as the user practised it. */
+    isMirrored?: 'true';
 };
 
 export type PracticeParams = { referenceId: string };

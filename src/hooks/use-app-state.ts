@@ -1,19 +1,23 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
-/** Calls `listener` when the app stops being active, as for a call or on going to the background. */
-export function useInterruptionListener(listener: () => void): void {
-    const handleInterruption = useEffectEvent(listener);
+function useAppStateListener(listener: (status: AppStateStatus) => void): void {
+    const handleChange = useEffectEvent(listener);
 
     useEffect(() => {
-        const subscription = AppState.addEventListener('change', (status) => {
-            if (status !== 'active') {
-                handleInterruption();
-            }
-        });
+        const subscription = AppState.addEventListener('change', (status) => handleChange(status));
 
         return () => subscription.remove();
     }, []);
+}
+
+export function useForegroundListener(listener: () => void): void {
+    useAppStateListener((status) => status === 'active' && listener());
+}
+
+/** Calls `listener` when the app stops being active, as for a call or on going to the background. */
+export function useInterruptionListener(listener: () => void): void {
+    useAppStateListener((status) => status !== 'active' && listener());
 }
 
 /** Calls `listener` at each last chance to save: on unmount, and before the app may be killed. */

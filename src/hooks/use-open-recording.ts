@@ -11,6 +11,7 @@ import { useSingleFlight } from './use-single-flight';
 interface RecordingRequest {
     section?: TimeRange | null;
     previousSectionScore?: Score;
+    isMirrored?: boolean;
     /** Recording replaces the calling screen instead of covering it. */
     shouldReplace?: boolean;
 }
@@ -53,6 +54,7 @@ export function useOpenRecording(
             sectionStartMs: request.section?.startMs.toString(),
             sectionEndMs: request.section?.endMs.toString(),
             previousSectionScore: request.previousSectionScore?.toString(),
+            isMirrored: request.isMirrored ? 'true' : undefined,
         };
         const openRoute = request.shouldReplace ? router.replace : router.navigate;
 

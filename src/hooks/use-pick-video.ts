@@ -25,8 +25,11 @@ function getTooLongMessage(durationMs: number): AlertOptions {
     };
 }
 
-export function useIsImporting(role: VideoRole): boolean {
-    return useIsMutating({ mutationKey: [PICK_MUTATION_KEY, role] }) > 0;
+/** Without `role`, whether either slot is importing. */
+export function useIsImporting(role?: VideoRole): boolean {
+    const mutationKey = role ? [PICK_MUTATION_KEY, role] : [PICK_MUTATION_KEY];
+
+    return useIsMutating({ mutationKey }) > 0;
 }
 
 /** Returns a function that fills a slot from the photo library, or explains why it could not. */

@@ -7,9 +7,9 @@ import { useServices } from '@/services/context';
 import { useSlots } from '@/stores';
 import { findAvailableVideo, getAvailableVideo } from '@/videos/availability';
 import { deleteVideo, getThumbnailSource, getVideoUri } from '@/videos/files';
-import { saveLessonVideo } from '@/videos/import-video';
 import type { PlayableVideo } from '@/videos/load-video';
 import type { VideoRole } from '@/videos/roles';
+import { saveLessonVideo } from '@/videos/save-lesson-video';
 
 import type { Mutate } from './mutate';
 import { queryKeys } from './query-keys';

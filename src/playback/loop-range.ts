@@ -33,13 +33,12 @@ export function moveLoopEnd({ aMs }: LoopRange, bMs: number, { endMs }: TimeRang
     return { aMs, bMs: clamp(bMs, minBMs, endMs), enabled: true };
 }
 
-/** Keeps the part of an enabled loop that lies in `range`, if that is still a valid loop. */
+/** Keeps the part of `loop` that lies in `range`, if that is still long enough. */
 export function fitLoopToRange(loop: LoopRange, range: TimeRange): LoopRange {
     const aMs = Math.max(loop.aMs, range.startMs);
     const bMs = Math.min(loop.bMs, range.endMs);
-    const isValid = loop.enabled && bMs - aMs >= MIN_LOOP_DURATION_MS;
 
-    return isValid ? { aMs, bMs, enabled: true } : createDisabledLoop(range);
+    return bMs - aMs >= MIN_LOOP_DURATION_MS ? { ...loop, aMs, bMs } : createDisabledLoop(range);
 }
 
 /** Returns the loop's span, or null when it is disabled. */

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { clamp, SAMPLE_INTERVAL_MS, type TimeRange } from '@/scoring';
 
@@ -135,8 +136,13 @@ export class PlaybackController {
     }
 
     setTimeline({ range, offsetsMs }: Timeline): void {
+        const isLoopUnset = shallow(this.state.loop, createDisabledLoop(this.state.range));
+        const loop = isLoopUnset
+            ? createDisabledLoop(range)
+            : fitLoopToRange(this.state.loop, range);
+
         this.players.setOffsets(offsetsMs);
-        this.applyState({ range, loop: fitLoopToRange(this.state.loop, range) });
+        this.applyState({ range, loop });
     }
 
     private get state(): PlaybackState {
@@ -178,7 +184,7 @@ export class PlaybackController {
             this.playedUntilMs = timeMs;
         }
 
-        if (timeMs < endMs) {
+        if (this.playedUntilMs >= startMs && timeMs < endMs) {
             this.store.setState({ clock, sampleTimeMs: roundToSample(this.playedUntilMs) });
         } else if (this.state.loop.enabled) {
             this.seekTo(startMs);

@@ -10,7 +10,7 @@ export type AudioCue = 'tick' | 'start';
 export interface Audio {
     /**
      * Rejects when the song cannot be played. `onSystemPause` reports a pause that the app did not
-     * request, as after a call or when headphones disconnect.
+     * request, as on iOS after a call or when headphones disconnect.
      */
     loadSong(songUri: string, onSystemPause: () => void): Promise<SongPlayer>;
     playCue(cue: AudioCue): void;

@@ -7,16 +7,14 @@ export interface PickedVideo {
 }
 
 export type VideoPickResult =
-    | { status: 'picked'; video: PickedVideo }
-    | { status: 'cancelled' }
-    | { status: 'denied' };
+    { status: 'picked'; video: PickedVideo } | { status: 'cancelled' } | { status: 'denied' };
 
 /** The device's photo library. */
 export interface VideoLibrary {
     /** Rejects when the video cannot be copied, as with a cloud-only video or a full disk. */
     pickVideo(): Promise<VideoPickResult>;
-    /** Rejects when the user refuses access or the copy fails. */
-    saveVideo(videoUri: string): Promise<void>;
+    /** Rejects when the copy fails. */
+    saveVideo(videoUri: string): Promise<'saved' | 'denied'>;
     /** True only when the app has full library access and the asset is gone. */
     isAssetDeleted(assetId: string): Promise<boolean>;
 }

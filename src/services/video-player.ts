@@ -1,7 +1,5 @@
 import type { ComponentType } from 'react';
 
-export type Unsubscribe = () => void;
-
 /** Plays one video file. A new player is paused and muted, at 0 ms and speed 1. */
 export interface VideoPlayer {
     /** Shows the video, scaled to cover its parent. */
@@ -17,7 +15,7 @@ export interface VideoPlayer {
     /** Optimises the player for frequent seeks. Playback requires it to be off. */
     setScrubbing(isScrubbing: boolean): void;
     /** Reports the position several times a second; some platforms do so while paused too. */
-    addTimeListener(listener: (timeMs: number) => void): Unsubscribe;
+    addTimeListener(listener: (timeMs: number) => void): void;
     /** Frees the decoder. Later commands are ignored. */
     release(): void;
 }

@@ -5,10 +5,12 @@ import { type FC, type PropsWithChildren, useEffect, useLayoutEffect } from 'rea
 import { useColorScheme } from 'react-native';
 import { UnistylesRuntime, useUnistyles } from 'react-native-unistyles';
 
+import { useServices } from '@/services/context';
 import { useSettings } from '@/stores';
 
 /** Applies the Appearance setting to the styles, the navigator and the system bars. */
 export const AppearanceProvider: FC<PropsWithChildren> = ({ children }) => {
+    const { systemSettings } = useServices();
     const { appearance } = useSettings();
     const systemAppearance = useColorScheme();
     const isLight = (appearance === 'system' ? systemAppearance : appearance) === 'light';
@@ -18,6 +20,8 @@ export const AppearanceProvider: FC<PropsWithChildren> = ({ children }) => {
     useLayoutEffect(() => {
         UnistylesRuntime.setTheme(isLight ? 'light' : 'dark');
     }, [isLight]);
+
+    useEffect(() => systemSettings.setAppearance(appearance), [systemSettings, appearance]);
 
     useEffect(() => {
         setBackgroundColorAsync(background);

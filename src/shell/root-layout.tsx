@@ -1,8 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type FC, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { type FC, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useForegroundListener } from '@/hooks/use-app-state';
 import { useServices } from '@/services/context';
 
 import { AppearanceProvider } from './appearance-provider';
@@ -15,15 +15,7 @@ export const RootLayout: FC = () => {
     const [queryClient] = useState(() => createQueryClient(dialogs));
 
     // Videos can be deleted from the photo library while the app is in the background.
-    useEffect(() => {
-        const subscription = AppState.addEventListener('change', (status) => {
-            if (status === 'active') {
-                refreshStoredData(queryClient);
-            }
-        });
-
-        return () => subscription.remove();
-    }, [queryClient]);
+    useForegroundListener(() => refreshStoredData(queryClient));
 
     return (
         <GestureHandlerRootView>

@@ -8,7 +8,7 @@ import { getMessage, t } from '@/locale';
 import { useServices } from '@/services/context';
 import { useStores } from '@/stores';
 
-import { startUp } from './start-up';
+import { runStartup } from './startup';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -18,7 +18,7 @@ export const StartupGate: FC<PropsWithChildren> = ({ children }) => {
     const stores = useStores();
     const { status, refetch } = useQuery({
         queryKey: queryKeys.startup,
-        queryFn: () => startUp(services, stores).then(() => true),
+        queryFn: () => runStartup(services, stores).then(() => true),
     });
 
     useEffect(() => {

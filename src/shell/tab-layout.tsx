@@ -1,12 +1,13 @@
 import { selectionAsync } from 'expo-haptics';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import type { FC } from 'react';
-import { View } from 'react-native';
+import { type FC, Fragment, useState } from 'react';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '@/components/icon';
 import { Pressable } from '@/components/pressable';
 import { Text } from '@/components/text';
+import { useForegroundListener } from '@/hooks/use-app-state';
 import { t } from '@/locale';
 
 const TABS = [
@@ -15,6 +16,9 @@ const TABS = [
     { routeName: 'history', icon: 'trend', titleKey: 'history.title' },
     { routeName: 'settings', icon: 'sliders', titleKey: 'settings.title' },
 ] as const;
+
+/** VoiceOver has no trait for a tab, and would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const styles = StyleSheet.create((theme, runtime) => ({
     bar: {
@@ -42,7 +46,7 @@ const TabBar: FC<BottomTabBarProps> = ({ state, navigation }) => (
             return (
                 <Pressable
                     key={routeName}
-                    role="tab"
+                    role={TAB_ROLE}
                     aria-selected={isSelected}
                     style={styles.tab}
                     onPress={() => {
@@ -60,10 +64,21 @@ const TabBar: FC<BottomTabBarProps> = ({ state, navigation }) => (
     </View>
 );
 
-export const TabLayout: FC = () => (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-        {TABS.map(({ routeName }) => (
-            <Tabs.Screen key={routeName} name={routeName} />
-        ))}
-    </Tabs>
-);
+export const TabLayout: FC = () => {
+    // The tabs stay mounted for days, so they are remounted when "Today" has become another day.
+    const [today, setToday] = useState(() => new Date().toDateString());
+
+    useForegroundListener(() => setToday(new Date().toDateString()));
+
+    return (
+        <Tabs
+            tabBar={(props) => <TabBar {...props} />}
+            screenLayout={({ children }) => <Fragment key={today}>{children}</Fragment>}
+            screenOptions={{ headerShown: false }}
+        >
+            {TABS.map(({ routeName }) => (
+                <Tabs.Screen key={routeName} name={routeName} />
+            ))}
+        </Tabs>
+    );
+};

@@ -30,7 +30,7 @@ export interface MusicState {
     chooseSong: (openSongList: () => void) => Promise<void>;
     playSong: () => Promise<void>;
     pauseSong: () => void;
-    toggleSong: () => void;
+    toggleSong: () => Promise<void>;
     removeSong: () => void;
     dismissProblem: () => void;
     /** Silences and locks the music. The returned function restores the earlier state. */
@@ -88,7 +88,8 @@ function createMusicState(services: Services): StateCreator<MusicState> {
                 }
             },
 
-            toggleSong: () => (get().state === 'playing' ? get().pauseSong() : get().playSong()),
+            toggleSong: async () =>
+                get().state === 'playing' ? get().pauseSong() : get().playSong(),
 
             removeSong() {
                 get().pauseSong();

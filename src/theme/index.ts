@@ -13,7 +13,7 @@ const SPACING_UNIT = 4;
 
 const sharedTokens = {
     typography,
-    radius: { small: 12, medium: 16, large: 24, card: 32, pill: 999 },
+    radius: { small: 12, medium: 16, large: 24, row: 28, card: 32, pill: 999 },
     gutter: 16,
     spacing: (unitCount: number): number => unitCount * SPACING_UNIT,
 };

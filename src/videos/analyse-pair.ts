@@ -3,8 +3,8 @@ import type { PoseTrack } from '@/scoring';
 import type { Services } from '@/services';
 
 import { getAvailableVideo } from './availability';
-import { type DetectionOptions, detectTrack, findStoredTrack } from './load-video';
 import { VIDEO_ROLES, type VideoRole } from './roles';
+import { type DetectionOptions, detectTrack, findStoredTrack } from './tracks';
 
 export interface VideoProgress {
     video: Video;
@@ -29,7 +29,7 @@ async function getInitialProgress(services: Services, videoId: string): Promise<
     return { video, track, analysedMs: track ? video.durationMs : 0 };
 }
 
-function getUnanalysedMs({ reference, mine }: PairProgress): number {
+export function getUnanalysedMs({ reference, mine }: PairProgress): number {
     return (
         reference.video.durationMs - reference.analysedMs + mine.video.durationMs - mine.analysedMs
     );
@@ -52,15 +52,18 @@ export async function analysePair(
     for (const role of VIDEO_ROLES.filter((role) => progress[role].track === null)) {
         const { video } = progress[role];
         const startedAtMs = Date.now();
-        const track = await detectTrack(services, video, {
-            ...options,
-            onProgress: (analysedMs, partialTrack) => {
-                progress[role] = { video, analysedMs, track: partialTrack };
-                progress.remainingMs =
-                    (getUnanalysedMs(progress) * (Date.now() - startedAtMs)) / analysedMs;
-                options.onProgress({ ...progress });
-            },
-        });
+
+        const onProgress = (analysedMs: number, partialTrack: PoseTrack): void => {
+            progress[role] = { video, analysedMs, track: partialTrack };
+            progress.remainingMs =
+                (getUnanalysedMs(progress) * (Date.now() - startedAtMs)) / analysedMs;
+            options.onProgress({ ...progress });
+        };
+
+        // If both slots hold the same video, its track has just been stored.
+        const track =
+            findStoredTrack(services.database, video.id) ??
+            (await detectTrack(services, video, { ...options, onProgress }));
 
         progress[role] = { video, analysedMs: video.durationMs, track };
         options.onProgress({ ...progress });

@@ -3,7 +3,7 @@ import type { Video } from '@/db/schema';
 import { findLesson } from '@/lessons';
 import { SAMPLE_INTERVAL_MS } from '@/scoring';
 import type { Services } from '@/services';
-import type { StorageDirectory, VideoStorage } from '@/services/video-storage';
+import type { StorageDirectory, VideoFileInfo, VideoStorage } from '@/services/video-storage';
 
 /** Keeps the extension of `sourceUri`, from which iOS infers the container format. */
 export function createVideoPath(
@@ -14,6 +14,16 @@ export function createVideoPath(
     const extension = /\.(\w{2,4})$/.exec(sourceUri)?.[1].toLowerCase() ?? 'mp4';
 
     return `${directory}/${videoId}.${extension}`;
+}
+
+/** Resolves to null for a file that is unreadable or holds no frame. */
+export async function findVideoFileInfo(
+    videoStorage: VideoStorage,
+    fileUri: string,
+): Promise<VideoFileInfo | null> {
+    const fileInfo = await videoStorage.inspectVideo(fileUri).catch(() => null);
+
+    return fileInfo && fileInfo.durationMs > 0 ? fileInfo : null;
 }
 
 export function getThumbnailPath(videoId: string): string {

@@ -1,11 +1,9 @@
 import { findVideo, saveVideo } from '@/crud/videos';
-import type { Database } from '@/db';
 import type { Video } from '@/db/schema';
-import type { Lesson } from '@/lessons';
 import type { Services } from '@/services';
 import type { PickedVideo } from '@/services/video-library';
 
-import { createVideoPath, writeThumbnail } from './files';
+import { createVideoPath, findVideoFileInfo, writeThumbnail } from './files';
 import { FREE_SPACE_MARGIN_BYTES, MAX_VIDEO_DURATION_MS } from './limits';
 import { createDefaultVideoName } from './names';
 
@@ -18,9 +16,9 @@ async function storePickedVideo(
     { database, videoStorage }: Services,
     { uri, fileName, assetId }: PickedVideo,
 ): Promise<ImportResult> {
-    const fileInfo = await videoStorage.inspectVideo(uri).catch(() => null);
+    const fileInfo = await findVideoFileInfo(videoStorage, uri);
 
-    if (fileInfo === null || fileInfo.durationMs <= 0) {
+    if (fileInfo === null) {
         return { status: 'unreadable' };
     }
     if (fileInfo.durationMs > MAX_VIDEO_DURATION_MS) {
@@ -71,21 +69,4 @@ export async function importVideo(services: Services): Promise<ImportResult> {
 
         return { status: isDiskFull ? 'noSpace' : 'notCopied' };
     }
-}
-
-/** Gives a bundled lesson the row to which slots, pairs and sessions refer. */
-export function saveLessonVideo(database: Database, lesson: Lesson): Video {
-    const { id, title, durationMs, width, height, fps } = lesson;
-
-    return saveVideo(database, {
-        id,
-        source: 'lesson',
-        name: title,
-        durationMs,
-        width,
-        height,
-        fps,
-        sizeBytes: 0,
-        createdAt: new Date().toISOString(),
-    });
 }

@@ -52,27 +52,29 @@ function* scorePair(
     timing: PairTiming,
     session: Session | null,
 ): Task<LoadedPair> {
-    const poses = reference.poses &&
-        mine.poses && {
-            reference: yield* orientReference(reference.poses, mine.poses),
-            mine: mine.poses,
-        };
-    const automaticSync = poses
-        ? pickSync(yield* findAlignment(poses.reference, poses.mine, timing))
-        : { offsetMs: timing.expectedOffsetMs, isMirrored: false, isAligned: false };
-    const manualSync = session ? getManualSyncOfSession(session, automaticSync) : timing.manualSync;
-    const sync = manualSync ?? automaticSync;
+    function createUnscoredPair(automaticSync: Sync): LoadedPair {
+        const manualSync = session
+            ? getManualSyncOfSession(session, automaticSync)
+            : timing.manualSync;
+        const sync = manualSync ?? automaticSync;
 
-    return {
-        ...timing,
-        reference: poses ? { ...reference, poses: poses.reference } : reference,
-        mine,
-        automaticSync,
-        manualSync,
-        sync,
-        comparison:
-            poses && (yield* buildComparison(poses.reference, poses.mine, sync, timing.section)),
-    };
+        return { ...timing, reference, mine, automaticSync, manualSync, sync, comparison: null };
+    }
+
+    if (reference.poses === null || mine.poses === null) {
+        return createUnscoredPair({
+            offsetMs: timing.expectedOffsetMs,
+            isMirrored: false,
+            isAligned: false,
+        });
+    }
+
+    const referencePoses = yield* orientReference(reference.poses, mine.poses);
+    const alignment = yield* findAlignment(referencePoses, mine.poses, timing);
+    const pair = createUnscoredPair(pickSync(alignment));
+    const comparison = yield* buildComparison(referencePoses, mine.poses, pair.sync, pair.section);
+
+    return { ...pair, reference: { ...reference, poses: referencePoses }, comparison };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { listSessions } from '@/crud/sessions';
+import { findLatestWholeVideoSession } from '@/crud/sessions';
 import { type Comparison, getRangeScores, type Score, type TimeRange } from '@/scoring';
 import type { Services } from '@/services';
 
@@ -9,14 +9,14 @@ export function getSectionScore(comparison: Comparison | null, section: TimeRang
     return comparison?.isAligned ? getRangeScores(comparison.series, section).overall : null;
 }
 
-/** Scores `section` in the latest session of a reference. Rejects if its video is unavailable. */
+/** Scores `section` in the latest whole video of a reference. Rejects if that is unavailable. */
 export async function findLatestSectionScore(
     services: Services,
     referenceId: string,
     section: TimeRange,
     signal: AbortSignal,
 ): Promise<Score> {
-    const [session] = listSessions(services.database, { referenceId, offset: 0, limit: 1 });
+    const session = findLatestWholeVideoSession(services.database, referenceId);
 
     if (!session) {
         return null;

@@ -4,7 +4,7 @@ import type { Video, VideoPair } from '@/db/schema';
 import { computeExpectedOffsetMs, type Capture } from '@/recording/capture';
 import type { Services } from '@/services';
 
-import { createVideoPath, writeThumbnail } from './files';
+import { createVideoPath, findVideoFileInfo, writeThumbnail } from './files';
 
 export type RecordingTarget = Pick<VideoPair, 'referenceId' | 'section' | 'previousSectionScore'>;
 
@@ -22,9 +22,9 @@ export async function storeRecording(
     fileUri: string,
     origin?: RecordingOrigin,
 ): Promise<Video | null> {
-    const fileInfo = await videoStorage.inspectVideo(fileUri).catch(() => null);
+    const fileInfo = await findVideoFileInfo(videoStorage, fileUri);
 
-    if (fileInfo === null || fileInfo.durationMs <= 0) {
+    if (fileInfo === null) {
         return null;
     }
 

@@ -13,7 +13,7 @@ export function getSessions({ database }: FakeServices) {
 }
 
 /** Stores a 30 s imported video that is named by its id. */
-export function insertVideo({ database, videoStorage }: FakeServices, id: string) {
+function insertVideo({ database, videoStorage }: FakeServices, id: string) {
     const { width, height, durationMs } = TRACK;
     const relativePath = `imports/${id}.mov`;
 
@@ -45,6 +45,7 @@ export function createSessionRow(overrides: Partial<Session>): Session {
         referenceName: referenceId,
         overall: 70,
         parts: { leftArm: 52, rightArm: 71, torso: 88, leftLeg: 66, rightLeg: 73 },
+        wholeVideoScore: 70,
         delayMs: 0,
         playedMs: 30_000,
         offsetMs: 0,

@@ -33,7 +33,7 @@ export async function createFakeServices(databaseFile?: Uint8Array) {
         musicPicker: new FakeMusicPicker(),
         audio: new FakeAudio(),
         dialogs: new FakeDialogs(),
-        systemSettings: { openAppSettings: jest.fn(async () => {}) },
+        systemSettings: { openAppSettings: jest.fn(async () => {}), setAppearance: jest.fn() },
         createVideoPlayer: (videoUri: string) => {
             const player = new FakeVideoPlayer(findTrack(videoUri)?.durationMs ?? Infinity);
 

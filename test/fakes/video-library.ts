@@ -36,9 +36,11 @@ export class FakeVideoLibrary implements VideoLibrary {
 
     async saveVideo(videoUri: string) {
         if (!this.isSaveAllowed) {
-            throw new Error('isSaveAllowed is false');
+            return 'denied';
         }
         this.savedUris.push(videoUri);
+
+        return 'saved';
     }
 
     async isAssetDeleted(assetId: string) {

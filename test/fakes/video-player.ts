@@ -68,8 +68,6 @@ export class FakeVideoPlayer implements VideoPlayer {
 
     addTimeListener(listener: (timeMs: number) => void) {
         this.timeListeners.add(listener);
-
-        return () => this.timeListeners.delete(listener);
     }
 
     release() {

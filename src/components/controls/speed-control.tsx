@@ -51,7 +51,7 @@ export const SpeedControl: FC<SpeedControlProps> = ({
                         variant="smallLabel"
                         color={option === speed ? 'onPrimary' : 'text'}
                         isCompact
-                        adjustsFontSizeToFit
+                        maxFontSizeMultiplier={1}
                     >
                         {`${option}×`}
                     </Text>

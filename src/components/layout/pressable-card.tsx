@@ -16,7 +16,7 @@ const styles = StyleSheet.create((theme) => ({
         gap: theme.spacing(3),
         padding: theme.spacing(2),
         paddingRight: theme.spacing(4),
-        borderRadius: 28,
+        borderRadius: theme.radius.row,
         backgroundColor: theme.colors[fill],
     }),
 }));

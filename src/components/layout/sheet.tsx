@@ -41,7 +41,11 @@ export const Sheet: FC<SheetProps> = ({ title, subtitle, hasBackdrop = true, chi
 
     return (
         <GestureHandlerRootView>
-            <View style={styles.container(hasBackdrop)} onAccessibilityEscape={goBack}>
+            <View
+                style={styles.container(hasBackdrop)}
+                collapsable={false}
+                onAccessibilityEscape={goBack}
+            >
                 <Pressable style={styles.dismissArea} accessible={false} onPress={goBack} />
                 <Animated.View entering={FadeInDown.duration(TRANSITION_DURATION_MS)}>
                     <Column gap={3} style={styles.sheet} role="dialog" aria-label={title}>

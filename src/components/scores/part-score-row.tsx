@@ -19,7 +19,7 @@ const PartScore: FC<{ part: PartName; score: Score }> = ({ part, score }) => {
             role="img"
             aria-label={describeScore(t(`scores.parts.${part}`), score)}
         >
-            <Text variant="caption" color="secondaryText" isCompact adjustsFontSizeToFit>
+            <Text variant="caption" color="secondaryText" isCompact maxFontSizeMultiplier={1.1}>
                 {t(`scores.shortParts.${part}`)}
             </Text>
             <Text

@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
-import { getLoopSection, moveLoopEnd, moveLoopStart } from '@/playback/loop-range';
+import { getLoopSection, type LoopRange, moveLoopEnd, moveLoopStart } from '@/playback/loop-range';
 import type { PlaybackController } from '@/playback/playback-controller';
 import type { Comparison, TimeRange } from '@/scoring';
 
@@ -26,6 +26,8 @@ interface TimelineProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
+    // Keeps the handles clear of Android's back gesture.
+    track: { marginHorizontal: theme.spacing(2) },
     loopFrame: (isEnabled: boolean) => ({
         position: 'absolute',
         top: (TIMELINE_HEIGHT - LOOP_HEIGHT) / 2,
@@ -52,8 +54,19 @@ export const Timeline: FC<TimelineProps> = ({ controller, timeMs, durationMs, co
     const handleProps = {
         scale,
         isEnabled: loop.enabled,
-        onDragChange: (isDragging: boolean) => setHeldRange(isDragging ? visibleRange : null),
+        onDragChange: (isDragging: boolean) => {
+            setHeldRange(isDragging ? visibleRange : null);
+            controller.setScrubbing(isDragging);
+        },
     };
+
+    /** The videos follow the handle, so that the user sees where the loop is cut. */
+    function moveHandle(movedLoop: LoopRange, handleKey: 'aMs' | 'bMs'): void {
+        if (movedLoop[handleKey] !== loop[handleKey]) {
+            controller.setLoop(movedLoop);
+            controller.seekTo(movedLoop[handleKey]);
+        }
+    }
 
     return (
         <Column gap={1}>
@@ -63,7 +76,7 @@ export const Timeline: FC<TimelineProps> = ({ controller, timeMs, durationMs, co
                 loopSection={loopSection}
                 scoredRange={comparison?.scoredRange ?? null}
             />
-            <View onLayout={onLayout}>
+            <View style={styles.track} onLayout={onLayout}>
                 <Scrubber controller={controller} scale={scale}>
                     <HeatStrip
                         scale={scale}
@@ -81,13 +94,13 @@ export const Timeline: FC<TimelineProps> = ({ controller, timeMs, durationMs, co
                     {...handleProps}
                     name="A"
                     timeMs={loop.aMs}
-                    onMove={(aMs) => controller.setLoop(moveLoopStart(loop, aMs, range))}
+                    onMove={(aMs) => moveHandle(moveLoopStart(loop, aMs, range), 'aMs')}
                 />
                 <LoopHandle
                     {...handleProps}
                     name="B"
                     timeMs={loop.bMs}
-                    onMove={(bMs) => controller.setLoop(moveLoopEnd(loop, bMs, range))}
+                    onMove={(bMs) => moveHandle(moveLoopEnd(loop, bMs, range), 'bMs')}
                 />
                 <Playhead scale={scale} timeMs={timeMs} />
             </View>

@@ -67,9 +67,10 @@ export const LoopHandle: FC<LoopHandleProps> = ({
         .withTestId(`loop-handle-${name}`)
         .runOnJS(true)
         .minDistance(1)
+        // A shared value is written asynchronously, so this happens before the drag activates.
+        .onBegin(() => dragStartMs.set(timeMs))
         .onStart(() => {
             selectionAsync();
-            dragStartMs.set(timeMs);
             onDragChange(true);
         })
         .onUpdate(({ translationX }) =>

@@ -2,7 +2,7 @@ import { clamp, type TimeRange } from '@/scoring';
 
 export const TIMELINE_HEIGHT = 52;
 
-/** Room beside the track for a handle's touch target, clear of Android's back gesture. */
+/** Room beside the track for a handle's touch target. */
 export const TRACK_INSET = 36;
 
 /** The timeline zooms in on a span that would take less than this share of its width. */
@@ -38,8 +38,8 @@ export function zoomToRange(range: TimeRange, focus: TimeRange): TimeRange {
     }
 
     const durationMs = focusDurationMs / ZOOMED_FOCUS_RATIO;
-    const centredStartMs = (focus.startMs + focus.endMs - durationMs) / 2;
-    const startMs = clamp(centredStartMs, range.startMs, range.endMs - durationMs);
+    const centeredStartMs = (focus.startMs + focus.endMs - durationMs) / 2;
+    const startMs = clamp(centeredStartMs, range.startMs, range.endMs - durationMs);
 
     return { startMs, endMs: startMs + durationMs };
 }

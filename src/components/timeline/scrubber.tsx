@@ -19,7 +19,7 @@ interface ScrubberProps extends PropsWithChildren {
 
 /** Seeks to where `children` are tapped or dragged. */
 export const Scrubber: FC<ScrubberProps> = ({ controller, scale, children }) => {
-    // Whole steps only, so that playback does not re-render this or flood a screen reader.
+    // Whole seconds, so that a screen reader can keep up during playback.
     const announcedTimeMs = useStore(
         controller.store,
         ({ sampleTimeMs }) => sampleTimeMs - (sampleTimeMs % ADJUSTMENT_STEP_MS),

@@ -18,7 +18,7 @@ interface TimeLabelsProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    labels: { paddingHorizontal: theme.spacing(5) },
+    labels: { paddingHorizontal: theme.spacing(6.5) },
 }));
 
 function formatRange({ startMs, endMs }: TimeRange): { start: string; end: string } {

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { FC, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { FrameRect } from '@/scoring';
 
+import { Picture, type PictureSource } from '../picture';
 import { type Size, useLayoutSize } from '../use-layout-size';
 import { computeVideoLayout } from './layout';
 import { VideoLayoutContext } from './overlay-path';
@@ -17,14 +17,12 @@ interface VideoPaneProps extends PropsWithChildren {
     /** The video's view or an image of one frame, filling its parent. */
     picture: ReactNode;
     /** An image of the video, blurred to fill any letterbox. */
-    backdropSource: string | number | null;
+    backdropSource: PictureSource;
     /** Overlay paths, mirrored together with `picture`. `children` are not mirrored. */
     overlay?: ReactNode;
     isMirrored?: boolean;
     radius?: 'medium' | 'large';
 }
-
-const BACKDROP_STYLE = { flex: 1, opacity: 0.6 };
 
 const styles = StyleSheet.create((theme) => ({
     pane: (radius: 'medium' | 'large') => ({
@@ -54,8 +52,8 @@ export const VideoPane: FC<VideoPaneProps> = ({
 
     return (
         <View style={styles.pane(radius)} onLayout={onLayout}>
-            <View style={styles.content(isMirrored)} aria-hidden>
-                <Image source={backdropSource} blurRadius={24} style={BACKDROP_STYLE} />
+            <View style={styles.content(isMirrored)} aria-hidden testID="pane-content">
+                <Picture source={backdropSource} blurRadius={24} opacity={0.6} />
                 <View style={{ position: 'absolute', ...layout }}>{picture}</View>
                 {overlay && (
                     <VideoLayoutContext value={layout}>

@@ -4,18 +4,18 @@ import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 import {
     getOppositeName,
     getScoreBand,
-    getScoresAt,
     PART_NAMES,
     type PartScores,
     type PoseTrack,
     type ScoreBand,
-    type ScoreSeries,
+    type Comparison,
 } from '@/scoring';
 import { darkColors } from '@/theme';
 
 import { OverlayPath } from './overlay-path';
 import { ALL_SEGMENTS, JOINT_DOTS, PART_SEGMENTS, type Segment } from './pose-paths';
 import { type PosePoints, samplePose } from './pose-sampling';
+import { getDisplayedScores } from '../scores/get-displayed-scores';
 
 /** In drawing order: a part that is further off covers one that is closer. */
 const SCORE_BANDS: ScoreBand[] = ['grey', 'green', 'blue', 'yellow', 'red'];
@@ -36,7 +36,7 @@ interface SkeletonOverlayProps {
     /** Position in `track` minus `timeMs`. */
     offsetMs?: number;
     /** Null draws every part as unscored. */
-    series: ScoreSeries | null;
+    comparison: Comparison | null;
     /** A mirrored reference shows the score of the user's left arm on its right arm. */
     isMirrored?: boolean;
     strokeWidth?: number;
@@ -72,12 +72,14 @@ export const SkeletonOverlay: FC<SkeletonOverlayProps> = ({
     track,
     timeMs,
     offsetMs = 0,
-    series,
+    comparison,
     isMirrored = false,
     strokeWidth = 3,
 }) => {
     const pose = useDerivedValue(() => samplePose(track, timeMs.get() + offsetMs));
-    const parts = useDerivedValue(() => series && getScoresAt(series, timeMs.get()).parts);
+    const parts = useDerivedValue(
+        () => comparison && getDisplayedScores(comparison, timeMs.get()).parts,
+    );
 
     return (
         <>

@@ -1,5 +1,5 @@
 import { t } from '@/locale';
-import type { PairProgress, VideoProgress } from '@/videos/analyse-pair';
+import { getUnanalysedMs, type PairProgress, type VideoProgress } from '@/videos/analyse-pair';
 
 const MAX_DISPLAYED_SECONDS = 90;
 
@@ -8,10 +8,7 @@ export function getAnalysedPercent({ video, analysedMs }: VideoProgress): number
 }
 
 export function describeTimeLeft(progress: PairProgress | null): string {
-    if (
-        progress &&
-        getAnalysedPercent(progress.reference) + getAnalysedPercent(progress.mine) === 200
-    ) {
+    if (progress && getUnanalysedMs(progress) === 0) {
         return t('analysis.aligning');
     }
     if (!progress?.remainingMs) {

@@ -31,7 +31,7 @@ function findWorstPart({ series, worstTMs }: Comparison): PartName | null {
 
 /** Returns null while too little has been played, or none of it is scored. */
 export function createSession(
-    { sessionId, createdAt, reference, mine, sync, comparison }: ActiveComparison,
+    { sessionId, createdAt, reference, mine, section, sync, comparison }: ActiveComparison,
     { frameIndices, playedMs }: PlayedFrames,
     delayMs: number,
 ): Session | null {
@@ -54,6 +54,7 @@ export function createSession(
         referenceName: getVideoTitle(reference),
         overall,
         parts,
+        wholeVideoScore: sync.isAligned && section === null ? comparison.overall : null,
         delayMs,
         playedMs: Math.round(playedMs),
         coverageRatio: Math.min((scoredFrameCount * SAMPLE_INTERVAL_MS) / reference.durationMs, 1),

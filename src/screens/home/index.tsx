@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/layout/stacks';
 import { TabScreen } from '@/components/layout/tab-screen';
 import { getAnalysisHref } from '@/hooks/route-params';
 import { useOpenRecording } from '@/hooks/use-open-recording';
+import { useIsImporting } from '@/hooks/use-pick-video';
 import { useSlotVideo } from '@/hooks/use-videos';
 import { t } from '@/locale';
 
@@ -19,6 +20,7 @@ import { VideoSlot } from './components/video-slot';
 const HomeScreen: FC = () => {
     const reference = useSlotVideo('reference');
     const mine = useSlotVideo('mine');
+    const isImporting = useIsImporting();
     const openRecording = useOpenRecording(reference?.id);
     const analysisHref =
         reference && mine && getAnalysisHref({ referenceId: reference.id, mineId: mine.id });
@@ -40,13 +42,14 @@ const HomeScreen: FC = () => {
                             label={t('recording.record')}
                             icon="record"
                             variant="secondary"
+                            isDisabled={isImporting}
                             onPress={() => openRecording()}
                         />
                     </Column>
                     <Column isFlexible>
                         <Button
                             label={t('home.compare')}
-                            isDisabled={!analysisHref}
+                            isDisabled={!analysisHref || isImporting}
                             onPress={() => analysisHref && router.navigate(analysisHref)}
                         />
                     </Column>

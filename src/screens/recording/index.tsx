@@ -13,14 +13,21 @@ import { useRecordingAudio } from './hooks/use-recording-audio';
 import { useRecordingTarget } from './hooks/use-recording-target';
 
 const RecordingScreen: FC = () => {
-    const target = useRecordingTarget(useLocalSearchParams<RecordingParams>());
+    const params = useLocalSearchParams<RecordingParams>();
+    const target = useRecordingTarget(params);
     const { data: reference, isError } = usePlayableVideo(target.referenceId);
     const isAudioConfigured = useRecordingAudio();
 
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
     if (reference && isAudioConfigured) {
-        return <RecordingView reference={reference} target={target} />;
+        return (
+            <RecordingView
+                reference={reference}
+                target={target}
+                isMirrored={params.isMirrored === 'true'}
+            />
+        );
     }
 
     return isError ? <FailureScreen {...getMessage('videos.unavailable')} /> : <Screen />;

@@ -6,7 +6,7 @@ import { List } from '@/components/layout/list';
 import { Screen } from '@/components/layout/screen';
 import { useStoredVideos } from '@/hooks/use-videos';
 import { getMessage, t } from '@/locale';
-import { describeTotalSize } from '@/videos/names';
+import { describeTotalSize } from '@/videos/descriptions';
 
 import { StoredVideoRow } from './components/stored-video-row';
 import { useConfirmVideoDeletion } from './hooks/use-confirm-video-deletion';

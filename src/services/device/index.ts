@@ -1,6 +1,6 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { openDatabaseSync } from 'expo-sqlite';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
 import type { Services } from '..';
@@ -33,7 +33,11 @@ export function createDeviceServices(): Services {
         camera: createDeviceCamera(),
         musicPicker: createDeviceMusicPicker(),
         audio: createAudio(),
-        systemSettings: { openAppSettings: () => Linking.openSettings() },
+        systemSettings: {
+            openAppSettings: () => Linking.openSettings(),
+            setAppearance: (appearance) =>
+                Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+        },
         dialogs: createDeviceDialogs(),
         createVideoPlayer,
     };

@@ -67,10 +67,12 @@ export function createDeviceVideoLibrary(): VideoLibrary {
 
         async saveVideo(videoUri) {
             if (!(await requestWriteAccess())) {
-                throw new Error(`Write access for videoUri ${videoUri} was denied`);
+                return 'denied';
             }
 
             await Asset.create(videoUri);
+
+            return 'saved';
         },
     };
 }

@@ -142,11 +142,6 @@ export function createVideoPlayer(videoUri: string): VideoPlayer {
         addTimeListener(listener) {
             timeListeners.add(listener);
             updateTimeInterval();
-
-            return () => {
-                timeListeners.delete(listener);
-                updateTimeInterval();
-            };
         },
 
         release() {

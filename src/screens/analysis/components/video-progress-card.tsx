@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { FC } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ProgressBar } from '@/components/feedback/progress-bar';
 import { IconTile } from '@/components/icon/icon-tile';
 import { Column } from '@/components/layout/stacks';
+import { Picture } from '@/components/picture';
 import { Text } from '@/components/text';
 import { VideoPane } from '@/components/video-pane';
 import { PaneCorner } from '@/components/video-pane/pane-corner';
@@ -35,7 +35,7 @@ export const VideoProgressCard: FC<VideoProgressCardProps> = ({ role, progress }
     const isReady = percent === 100;
 
     const overlay = !isReady && track && analysedMs > thumbnailTimeMs && (
-        <StillSkeletonOverlay track={track} tMs={thumbnailTimeMs} series={null} />
+        <StillSkeletonOverlay track={track} tMs={thumbnailTimeMs} comparison={null} />
     );
 
     return (
@@ -54,7 +54,7 @@ export const VideoProgressCard: FC<VideoProgressCardProps> = ({ role, progress }
                     videoSize={video}
                     dancerBounds={null}
                     backdropSource={thumbnailSource}
-                    picture={<Image source={thumbnailSource} style={{ flex: 1 }} />}
+                    picture={<Picture source={thumbnailSource} />}
                     overlay={overlay}
                 >
                     {isReady && (

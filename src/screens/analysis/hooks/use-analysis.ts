@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { findSession } from '@/crud/sessions';
@@ -28,18 +28,19 @@ async function waitUntilForeground(): Promise<void> {
 export function useAnalysis(): Analysis {
     const { referenceId, mineId, sessionId, loopTMs } = useLocalSearchParams<AnalysisParams>();
     const services = useServices();
-    const navigation = useNavigation();
+    const isFocused = useIsFocused();
     const { openComparison, requestLoop } = useComparison();
     const [progress, setProgress] = useState<Analysis['progress']>(null);
     const [failure, setFailure] = useState<Analysis['failure']>(null);
+    const [result, setResult] = useState<{ pair: LoadedPair; session: Session | null }>();
 
-    const openCompare = useEffectEvent((pair: LoadedPair, session: Session | null) => {
-        if (navigation.isFocused()) {
-            openComparison(pair, session);
+    useEffect(() => {
+        if (result && isFocused) {
+            openComparison(result.pair, result.session);
             requestLoop(loopTMs ? Number(loopTMs) : null);
             router.replace('/compare');
         }
-    });
+    }, [result, isFocused, loopTMs, openComparison, requestLoop]);
 
     useEffect(() => {
         const abortController = new AbortController();
@@ -51,7 +52,7 @@ export function useAnalysis(): Analysis {
         };
 
         loadPair(services, { referenceId, mineId }, session, options)
-            .then((pair) => openCompare(pair, session))
+            .then((pair) => setResult({ pair, session }))
             .catch((error: unknown) => {
                 if (!abortController.signal.aborted) {
                     setFailure(

@@ -1,17 +1,16 @@
 import type { FC } from 'react';
 
-import { MusicButton } from '@/components/buttons/music-button';
 import { Row } from '@/components/layout/stacks';
 import { VideoPane } from '@/components/video-pane';
-import { PaneCorner } from '@/components/video-pane/pane-corner';
+import { MusicButton } from '@/components/video-pane/music-button';
 import { PaneLabel } from '@/components/video-pane/pane-label';
 import { ReferencePoseOverlay } from '@/components/video-pane/reference-pose-overlay';
 import { SkeletonOverlay } from '@/components/video-pane/skeleton-overlay';
 import type { Playback } from '@/hooks/use-playback';
+import { useSongToggle } from '@/hooks/use-song-toggle';
 import { useThumbnailSource } from '@/hooks/use-videos';
 import { t } from '@/locale';
 import { joinDetails } from '@/locale/format';
-import { useMusic } from '@/stores';
 import type { ActiveComparison } from '@/stores/comparison';
 
 import type { OverlayMode } from './overlay-button';
@@ -28,14 +27,14 @@ const ReferencePane: FC<ComparePanesProps> = ({ active, playback, delayMs, overl
     const { reference, sync, comparison } = active;
     const [player] = playback.players;
     const thumbnailSource = useThumbnailSource(reference.id);
-    const music = useMusic();
+    const songToggle = useSongToggle();
 
     const overlay = overlayMode !== 'off' && reference.poses && (
         <SkeletonOverlay
             track={reference.poses.track}
             timeMs={playback.timeMs}
             offsetMs={delayMs}
-            series={comparison?.series ?? null}
+            comparison={comparison}
             isMirrored={sync.isMirrored}
         />
     );
@@ -51,11 +50,7 @@ const ReferencePane: FC<ComparePanesProps> = ({ active, playback, delayMs, overl
         >
             <PaneLabel label={t('videos.role.reference')} />
             <PaneProblem problem={reference.problem} />
-            {music.song && (
-                <PaneCorner>
-                    <MusicButton isPlaying={music.state === 'playing'} onPress={music.toggleSong} />
-                </PaneCorner>
-            )}
+            {songToggle && <MusicButton {...songToggle} />}
         </VideoPane>
     );
 };
@@ -80,7 +75,7 @@ const MinePane: FC<ComparePanesProps> = ({ active, playback, overlayMode }) => {
                 track={mine.poses.track}
                 timeMs={playback.timeMs}
                 offsetMs={sync.offsetMs}
-                series={comparison?.series ?? null}
+                comparison={comparison}
             />
         </>
     );

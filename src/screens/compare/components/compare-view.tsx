@@ -1,8 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import { type FC, useState } from 'react';
 
 import { FailureScreen } from '@/components/feedback/failure-screen';
+import { PlayerArea } from '@/components/layout/player-area';
 import { Screen, ScreenFooter } from '@/components/layout/screen';
-import { Stage } from '@/components/layout/stage';
 import { Timeline } from '@/components/timeline';
 import { Transport } from '@/components/transport';
 import { getMessage } from '@/locale';
@@ -28,7 +29,9 @@ export const CompareView: FC<{ active: ActiveComparison }> = ({ active }) => {
     const [isDelayOn, setIsDelayOn] = useState(false);
     const [chosenDelayMs, setChosenDelayMs] = useState(settings.defaultDelayMs);
     const delayMs = isDelayOn ? chosenDelayMs : 0;
-    const playback = useComparePlayback(active, delayMs);
+    // Under the Sync sheet, the panes must show the two frames that are scored together.
+    const appliedDelayMs = useIsFocused() ? delayMs : 0;
+    const playback = useComparePlayback(active, appliedDelayMs);
     const { controller, timeMs } = playback;
 
     useSessionAutosave(active, controller.playedFrames, delayMs);
@@ -40,18 +43,18 @@ export const CompareView: FC<{ active: ActiveComparison }> = ({ active }) => {
     return (
         <Screen>
             <CompareHeader active={active} />
-            <Stage>
+            <PlayerArea>
                 <ComparePanes
                     active={active}
                     playback={playback}
-                    delayMs={delayMs}
+                    delayMs={appliedDelayMs}
                     overlayMode={overlayMode}
                 />
                 <CompareNotice active={active} />
                 {comparison?.scoredRange && (
-                    <ScorePanel series={comparison.series} controller={controller} />
+                    <ScorePanel comparison={comparison} controller={controller} />
                 )}
-            </Stage>
+            </PlayerArea>
             <Timeline
                 controller={controller}
                 timeMs={timeMs}

@@ -6,15 +6,16 @@ import { useStore } from 'zustand';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout/stacks';
 import { Pressable } from '@/components/pressable';
+import { getDisplayedScores } from '@/components/scores/get-displayed-scores';
 import { PartScoreRow } from '@/components/scores/part-score-row';
 import { ScoreRing } from '@/components/scores/score-ring';
 import { Text } from '@/components/text';
 import { t } from '@/locale';
 import type { PlaybackController } from '@/playback/playback-controller';
-import { getScoresAt, type ScoreSeries } from '@/scoring';
+import type { Comparison } from '@/scoring';
 
 interface ScorePanelProps {
-    series: ScoreSeries;
+    comparison: Comparison;
     controller: PlaybackController;
 }
 
@@ -34,9 +35,9 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-const CurrentScores: FC<ScorePanelProps> = ({ series, controller }) => {
+const CurrentScores: FC<ScorePanelProps> = ({ comparison, controller }) => {
     const sampleTimeMs = useStore(controller.store, (state) => state.sampleTimeMs);
-    const { overall, parts } = getScoresAt(series, sampleTimeMs);
+    const { overall, parts } = getDisplayedScores(comparison, sampleTimeMs);
 
     return (
         <Row gap={2} isFlexible style={styles.scores}>

@@ -14,7 +14,8 @@ import { getAnalysisHref } from '@/hooks/route-params';
 import { type ListedSession, useDeleteSession } from '@/hooks/use-sessions';
 import { useThumbnailSource } from '@/hooks/use-videos';
 import { t } from '@/locale';
-import { formatDateTime, formatDuration, joinDetails } from '@/locale/format';
+import { describeScore, formatDateTime, formatDuration, joinDetails } from '@/locale/format';
+import { PART_NAMES } from '@/scoring';
 
 import { SwipeToDelete } from './swipe-to-delete';
 
@@ -33,6 +34,19 @@ function describeCoverage({ coverageRatio, referenceDurationMs }: ListedSession)
     });
 }
 
+function describeSession(session: ListedSession): string {
+    const details = [
+        session.referenceName,
+        formatDateTime(session.createdAt),
+        describeCoverage(session),
+        !session.isAvailable && t('videos.unavailable.title'),
+        describeScore(t('scores.overall'), session.overall),
+        ...PART_NAMES.map((part) => describeScore(t(`scores.parts.${part}`), session.parts[part])),
+    ];
+
+    return details.filter(Boolean).join(', ');
+}
+
 export const SessionRow: FC<{ session: ListedSession }> = ({ session }) => {
     const { id: sessionId, referenceId, mineId, isAvailable } = session;
     const thumbnailSource = useThumbnailSource(referenceId);
@@ -47,6 +61,7 @@ export const SessionRow: FC<{ session: ListedSession }> = ({ session }) => {
     return (
         <SwipeToDelete
             itemId={sessionId}
+            label={describeSession(session)}
             deleteLabel={t('history.deleteSession')}
             onPress={openSession}
             onDelete={() => deleteSession(sessionId)}

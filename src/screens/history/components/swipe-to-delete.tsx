@@ -9,6 +9,8 @@ import { Pressable } from '@/components/pressable';
 interface SwipeToDeleteProps extends PropsWithChildren {
     /** The list recycles rows, so an open row closes when this changes. */
     itemId: string;
+    /** Describes the whole row, which is one stop for a screen reader. */
+    label: string;
     deleteLabel: string;
     onPress: () => void;
     onDelete: () => void;
@@ -30,6 +32,7 @@ const styles = StyleSheet.create((theme) => ({
 /** A pressable row that a swipe, or a screen reader's action, deletes. */
 export const SwipeToDelete: FC<SwipeToDeleteProps> = ({
     itemId,
+    label,
     deleteLabel,
     onPress,
     onDelete,
@@ -39,7 +42,13 @@ export const SwipeToDelete: FC<SwipeToDeleteProps> = ({
     const [openItemId, setOpenItemId] = useState<string | null>(null);
     const isOpen = openItemId === itemId;
 
-    useEffect(() => swipeableRef.current?.reset(), [itemId]);
+    useEffect(() => {
+        if (openItemId !== null && openItemId !== itemId) {
+            // `reset` skips the animation, but only `close` gives taps back to the row.
+            swipeableRef.current?.reset();
+            swipeableRef.current?.close();
+        }
+    }, [itemId, openItemId]);
 
     return (
         <Swipeable
@@ -64,13 +73,14 @@ export const SwipeToDelete: FC<SwipeToDeleteProps> = ({
         >
             <View style={styles.backing}>
                 <Pressable
+                    aria-label={label}
                     accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
                     onAccessibilityAction={({ nativeEvent }) =>
                         nativeEvent.actionName === 'delete' && onDelete()
                     }
                     onPress={() => !isOpen && onPress()}
                 >
-                    {children}
+                    <View aria-hidden>{children}</View>
                 </Pressable>
             </View>
         </Swipeable>

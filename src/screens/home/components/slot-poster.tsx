@@ -7,7 +7,8 @@ import { Text } from '@/components/text';
 import { Thumbnail } from '@/components/thumbnail';
 import type { Video } from '@/db/schema';
 import { useThumbnailSource } from '@/hooks/use-videos';
-import { describeVideo, getVideoTitle } from '@/videos/names';
+import { describeVideo } from '@/videos/descriptions';
+import { getVideoTitle } from '@/videos/names';
 
 const styles = StyleSheet.create((theme) => ({
     thumbnail: { ...StyleSheet.absoluteFillObject },

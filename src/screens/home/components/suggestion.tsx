@@ -7,6 +7,7 @@ import { PressableCard } from '@/components/layout/pressable-card';
 import { Column } from '@/components/layout/stacks';
 import { Text } from '@/components/text';
 import { Thumbnail } from '@/components/thumbnail';
+import type { Video } from '@/db/schema';
 import { getAnalysisHref, getPracticeHref } from '@/hooks/route-params';
 import { useLatestAvailableSession } from '@/hooks/use-sessions';
 import { useSelectLesson, useThumbnailSource } from '@/hooks/use-videos';
@@ -16,8 +17,8 @@ import { formatDateTime, formatDuration, joinDetails } from '@/locale/format';
 import { createLoopAround } from '@/playback/loop-range';
 import { getOverlap } from '@/scoring';
 import type { AvailableSession } from '@/videos/availability';
-import { describeLesson, getVideoTitle } from '@/videos/names';
-import type { Video } from '@/db/schema';
+import { describeLesson } from '@/videos/descriptions';
+import { getVideoTitle } from '@/videos/names';
 
 interface SuggestionCardProps {
     videoId: string;

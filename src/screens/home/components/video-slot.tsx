@@ -30,7 +30,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
         minHeight: Math.max(runtime.screen.height * 0.31, 208),
         justifyContent: 'center',
         overflow: 'hidden',
-        borderRadius: 28,
+        borderRadius: theme.radius.row,
         backgroundColor: theme.colors.surface,
     },
     prompt: {
@@ -65,6 +65,7 @@ const ImportProgress: FC = () => (
 
 export const VideoSlot: FC<VideoSlotProps> = ({ role, video, onPress, children }) => {
     const isImporting = useIsImporting(role);
+    const isAnyImporting = useIsImporting();
     const shownVideo = isImporting ? undefined : video;
     const roleLabel = t(`videos.role.${role}`);
     const title = video ? getVideoTitle(video) : t('home.choose');
@@ -75,7 +76,7 @@ export const VideoSlot: FC<VideoSlotProps> = ({ role, video, onPress, children }
                 style={styles.slot}
                 aria-label={`${roleLabel}: ${title}`}
                 aria-busy={isImporting}
-                disabled={isImporting}
+                disabled={isAnyImporting}
                 onPress={onPress}
             >
                 {isImporting && <ImportProgress />}

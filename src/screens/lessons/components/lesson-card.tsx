@@ -11,7 +11,7 @@ import type { Lesson } from '@/lessons';
 import { t } from '@/locale';
 import { joinDetails } from '@/locale/format';
 import type { Score } from '@/scoring';
-import { describeLesson } from '@/videos/names';
+import { describeLesson } from '@/videos/descriptions';
 
 interface LessonCardProps {
     lesson: Lesson;

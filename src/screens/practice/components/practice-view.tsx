@@ -2,30 +2,29 @@ import { type FC, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/buttons/button';
-import { MusicButton } from '@/components/buttons/music-button';
 import { ToggleButton } from '@/components/buttons/toggle-button';
 import { FailureScreen } from '@/components/feedback/failure-screen';
 import { Header } from '@/components/layout/header';
+import { PlayerArea } from '@/components/layout/player-area';
 import { Screen, ScreenFooter } from '@/components/layout/screen';
-import { Stage } from '@/components/layout/stage';
 import { Timeline } from '@/components/timeline';
 import { Transport } from '@/components/transport';
 import { VideoPane } from '@/components/video-pane';
-import { PaneCorner } from '@/components/video-pane/pane-corner';
+import { MusicButton } from '@/components/video-pane/music-button';
 import { useOpenRecording } from '@/hooks/use-open-recording';
 import { usePlayback } from '@/hooks/use-playback';
+import { useSongToggle } from '@/hooks/use-song-toggle';
 import { useThumbnailSource } from '@/hooks/use-videos';
 import { getMessage, t } from '@/locale';
 import { joinDetails } from '@/locale/format';
 import { getLoopSection } from '@/playback/loop-range';
-import { useMusic } from '@/stores';
 import type { PlayableVideo } from '@/videos/load-video';
 import { getVideoTitle } from '@/videos/names';
 
 export const PracticeView: FC<{ reference: PlayableVideo }> = ({ reference }) => {
     const { durationMs } = reference;
     const [isMirrored, setIsMirrored] = useState(false);
-    const music = useMusic();
+    const songToggle = useSongToggle();
     const thumbnailSource = useThumbnailSource(reference.id);
     const openRecording = useOpenRecording(reference.id);
     const { controller, players, timeMs, hasFailed } = usePlayback([reference], {
@@ -46,7 +45,7 @@ export const PracticeView: FC<{ reference: PlayableVideo }> = ({ reference }) =>
                 title={getVideoTitle(reference)}
                 subtitle={joinDetails(t('playback.practice'), isMirrored && t('playback.mirrored'))}
             />
-            <Stage>
+            <PlayerArea>
                 <VideoPane
                     videoSize={reference}
                     dancerBounds={null}
@@ -54,16 +53,9 @@ export const PracticeView: FC<{ reference: PlayableVideo }> = ({ reference }) =>
                     isMirrored={isMirrored}
                     picture={<player.View />}
                 >
-                    {music.song && (
-                        <PaneCorner>
-                            <MusicButton
-                                isPlaying={music.state === 'playing'}
-                                onPress={music.toggleSong}
-                            />
-                        </PaneCorner>
-                    )}
+                    {songToggle && <MusicButton {...songToggle} />}
                 </VideoPane>
-            </Stage>
+            </PlayerArea>
             <Timeline
                 controller={controller}
                 timeMs={timeMs}
@@ -85,7 +77,7 @@ export const PracticeView: FC<{ reference: PlayableVideo }> = ({ reference }) =>
                 <Button
                     label={t(section ? 'recording.recordPart' : 'recording.record')}
                     icon="record"
-                    onPress={() => openRecording({ section })}
+                    onPress={() => openRecording({ section, isMirrored })}
                 />
             </ScreenFooter>
         </Screen>

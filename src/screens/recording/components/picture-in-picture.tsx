@@ -27,6 +27,8 @@ interface PictureInPictureProps {
     referenceSize: Size;
     referenceView: ReactNode;
     cameraView: ReactNode;
+    /** Reordering the views detaches Android's camera surface, which could end a recording. */
+    canSwap: boolean;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -63,6 +65,7 @@ export const PictureInPicture: FC<PictureInPictureProps> = ({
     referenceSize,
     referenceView,
     cameraView,
+    canSwap,
 }) => {
     const screenSize = useSafeAreaFrame();
     const safeArea = useSafeAreaInsets();
@@ -77,10 +80,15 @@ export const PictureInPicture: FC<PictureInPictureProps> = ({
         : [fullLayer, insetLayer];
     const referenceLayout = computeVideoLayout(referenceLayer.size, referenceSize, null);
 
+    function swapViews(): void {
+        if (canSwap) {
+            setIsSwapped(!isSwapped);
+        }
+    }
+
     const tapGesture = Gesture.Tap()
-        .withTestId('inset-tap')
         .runOnJS(true)
-        .onStart(() => setIsSwapped(!isSwapped));
+        .onStart(() => swapViews());
 
     return (
         <View style={styles.container}>
@@ -101,7 +109,8 @@ export const PictureInPicture: FC<PictureInPictureProps> = ({
                         role="button"
                         aria-label={t('recording.swapViews')}
                         accessibilityActions={[{ name: 'activate' }]}
-                        onAccessibilityAction={() => setIsSwapped(!isSwapped)}
+                        onAccessibilityAction={swapViews}
+                        aria-disabled={!canSwap}
                     >
                         <PaneLabel
                             label={t(isSwapped ? 'recording.camera' : 'videos.role.reference')}

@@ -22,13 +22,16 @@ import { useReferencePlayer } from '../hooks/use-reference-player';
 interface RecordingViewProps {
     reference: PlayableVideo;
     target: RecordingTarget;
+    /** Whether the reference is shown mirrored. */
+    isMirrored: boolean;
 }
 
 const styles = StyleSheet.create((theme) => ({
     screen: { flex: 1, backgroundColor: theme.colors.videoBackground },
+    reference: (isMirrored: boolean) => ({ flex: 1, transform: [{ scaleX: isMirrored ? -1 : 1 }] }),
 }));
 
-export const RecordingView: FC<RecordingViewProps> = ({ reference, target }) => {
+export const RecordingView: FC<RecordingViewProps> = ({ reference, target, isMirrored }) => {
     const { camera } = useServices();
     const { safetyNoteSeen } = useSettings();
     const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'unavailable'>(
@@ -50,7 +53,12 @@ export const RecordingView: FC<RecordingViewProps> = ({ reference, target }) => 
             <StatusBar style="light" />
             <PictureInPicture
                 referenceSize={reference}
-                referenceView={<player.View />}
+                canSwap={phase.name === 'idle' || phase.name === 'countdown'}
+                referenceView={
+                    <View style={styles.reference(isMirrored)} testID="recording-reference">
+                        <player.View />
+                    </View>
+                }
                 cameraView={
                     <camera.Preview
                         onReady={() => setCameraStatus('ready')}

@@ -41,7 +41,6 @@ export function useCornerDrag({ minX, maxX, minY, maxY }: DragBounds): CornerDra
     }));
 
     const panGesture = Gesture.Pan()
-        .withTestId('inset-drag')
         .onChange(({ changeX, changeY }) => {
             xRatio.set(clamp(xRatio.get() + changeX / travelX, 0, 1));
             yRatio.set(clamp(yRatio.get() + changeY / travelY, 0, 1));

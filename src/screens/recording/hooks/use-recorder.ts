@@ -34,14 +34,15 @@ export function useRecorder(setup: RecordingSetup): Recorder {
 
     async function copyToLibrary(video: Video): Promise<void> {
         const videoUri = await getVideoUri(services.videoStorage, video);
+        const status = await services.videoLibrary.saveVideo(videoUri).catch(() => 'failed');
 
-        await services.videoLibrary.saveVideo(videoUri).catch(() => {
-            // Said once, so that a user who refused access is not interrupted after every take.
-            if (!libraryNoteSeen) {
-                updateSettings({ libraryNoteSeen: true });
-                services.dialogs.showAlert(getMessage('recording.notInLibrary'));
-            }
-        });
+        if (status === 'failed') {
+            services.dialogs.showAlert(getMessage('recording.libraryCopyFailed'));
+        } else if (status === 'denied' && !libraryNoteSeen) {
+            // Shown once, so that a user who refused access is not alerted after every recording.
+            updateSettings({ libraryNoteSeen: true });
+            services.dialogs.showAlert(getMessage('recording.libraryDenied'));
+        }
     }
 
     const { mutate: startRecording } = useMutation({

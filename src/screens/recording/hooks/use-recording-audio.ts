@@ -15,11 +15,11 @@ export function useRecordingAudio(): boolean {
     useEffect(() => {
         const restoreMusic = pauseForRecording();
 
-        // If the system refuses, as during a call, a take without sound is still useful.
+        // The system can refuse either mode, as during a call. A silent recording is still useful.
         Promise.allSettled([audio.setRecordingMode(true)]).then(() => setIsConfigured(true));
 
         return () => {
-            audio.setRecordingMode(false);
+            Promise.allSettled([audio.setRecordingMode(false)]);
             restoreMusic();
         };
     }, [audio, pauseForRecording]);

@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import type { FC } from 'react';
 
+import { Picture } from '@/components/picture';
 import { VideoPane } from '@/components/video-pane';
 import { StillSkeletonOverlay } from '@/components/video-pane/skeleton-overlay';
 import { useVideoFrame } from '@/hooks/use-videos';
@@ -24,7 +24,7 @@ export const MomentFrame: FC<MomentFrameProps> = ({ active, role, tMs }) => {
             track={video.poses.track}
             tMs={tMs}
             offsetMs={offsetMs}
-            series={active.comparison?.series ?? null}
+            comparison={active.comparison}
             strokeWidth={1.5}
         />
     );
@@ -36,7 +36,7 @@ export const MomentFrame: FC<MomentFrameProps> = ({ active, role, tMs }) => {
             isMirrored={role === 'reference' && active.sync.isMirrored}
             radius="medium"
             backdropSource={imageUri}
-            picture={<Image source={imageUri} style={{ flex: 1 }} />}
+            picture={<Picture source={imageUri} />}
             overlay={overlay}
         />
     );

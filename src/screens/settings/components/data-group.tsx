@@ -6,7 +6,7 @@ import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useStoredVideos } from '@/hooks/use-videos';
 import { getMessage, t } from '@/locale';
 import { useServices } from '@/services/context';
-import { describeTotalSize } from '@/videos/names';
+import { describeTotalSize } from '@/videos/descriptions';
 
 import { LinkRow, SettingsGroup } from './settings-group';
 

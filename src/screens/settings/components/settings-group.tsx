@@ -20,7 +20,7 @@ const styles = StyleSheet.create((theme) => ({
     group: {
         paddingHorizontal: theme.spacing(5),
         paddingVertical: theme.spacing(0.5),
-        borderRadius: 28,
+        borderRadius: theme.radius.row,
         backgroundColor: theme.colors.surface,
     },
     row: (isFirst: boolean) => ({

@@ -9,7 +9,8 @@ import type { Video } from '@/db/schema';
 import { useThumbnailSource } from '@/hooks/use-videos';
 import { t } from '@/locale';
 import { formatFileSize, joinDetails } from '@/locale/format';
-import { describeVideo, getVideoTitle } from '@/videos/names';
+import { describeVideo } from '@/videos/descriptions';
+import { getVideoTitle } from '@/videos/names';
 
 interface StoredVideoRowProps {
     video: Video;

@@ -30,9 +30,10 @@ export function useConfirmVideoDeletion(): (video: Video) => void {
 
     return useSingleFlight(async (video: Video) => {
         const affectedSessions = describeAffectedSessions(listSessionsOfVideo(database, video.id));
+        const noteKey = video.source === 'recording' ? 'recordingNote' : 'importNote';
         const isConfirmed = await dialogs.showConfirmation({
             title: t('settings.storage.confirmTitle'),
-            message: `${affectedSessions}\n\n${t('settings.storage.libraryCopy')}`,
+            message: `${affectedSessions}\n\n${t(`settings.storage.${noteKey}`)}`,
             confirmLabel: t('common.delete'),
             isDestructive: true,
         });

@@ -10,7 +10,7 @@ import { useGoBack } from '@/components/use-go-back';
 import { t } from '@/locale';
 import { formatOffset } from '@/locale/format';
 import { roundToSample } from '@/playback/playback-controller';
-import { clamp, SAMPLE_INTERVAL_MS, type Sync } from '@/scoring';
+import { clamp, SAMPLE_INTERVAL_MS } from '@/scoring';
 import type { ActiveComparison } from '@/stores/comparison';
 
 import { useChangeSync } from '../hooks/use-change-sync';
@@ -36,12 +36,12 @@ export const SyncControls: FC<{ active: ActiveComparison }> = ({ active }) => {
         SAMPLE_INTERVAL_MS,
     );
 
-    function adjustSync(changes: Partial<Sync>): void {
-        changeSync({ ...sync, ...changes, isAligned: true });
-    }
-
-    function moveMine(stepMs: number): void {
-        adjustSync({ offsetMs: clamp(sync.offsetMs + stepMs, minOffsetMs, maxOffsetMs) });
+    function changeOffset(offsetMs: number): void {
+        changeSync({
+            ...sync,
+            offsetMs: clamp(offsetMs, minOffsetMs, maxOffsetMs),
+            isAligned: true,
+        });
     }
 
     return (
@@ -54,7 +54,7 @@ export const SyncControls: FC<{ active: ActiveComparison }> = ({ active }) => {
                     min={minOffsetMs}
                     max={maxOffsetMs}
                     step={SAMPLE_INTERVAL_MS}
-                    onChange={(offsetMs) => adjustSync({ offsetMs })}
+                    onChange={changeOffset}
                 />
                 <Text variant="subheading" style={styles.offset} isNumeric isCompact>
                     {formatOffset(sync.offsetMs)}
@@ -68,7 +68,7 @@ export const SyncControls: FC<{ active: ActiveComparison }> = ({ active }) => {
                             aria-label={t('compare.sync.move', { offset: formatOffset(stepMs) })}
                             variant="raised"
                             isSmall
-                            onPress={() => moveMine(stepMs)}
+                            onPress={() => changeOffset(sync.offsetMs + stepMs)}
                         />
                     </Column>
                 ))}
@@ -76,7 +76,7 @@ export const SyncControls: FC<{ active: ActiveComparison }> = ({ active }) => {
             <SwitchRow
                 label={t('compare.sync.mirror')}
                 isOn={sync.isMirrored}
-                onChange={(isMirrored) => adjustSync({ isMirrored })}
+                onChange={(isMirrored) => changeSync({ ...sync, isMirrored })}
             />
             <Row gap={2}>
                 <Button

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef } from 'react';
 
 import { saveVideoPair } from '@/crud/video-pairs';
 import { useLeaveListener } from '@/hooks/use-app-state';
@@ -18,14 +18,15 @@ export function useChangeSync({
     manualSync,
 }: ActiveComparison): (manualSync: Sync | null) => void {
     const { database } = useServices();
-    const [initialManualSync] = useState(manualSync);
+    const savedSyncRef = useRef(manualSync);
     const { mutate: saveManualSync } = useMutation({
         mutationFn: async () =>
             saveVideoPair(database, { referenceId: reference.id, mineId: mine.id, manualSync }),
     });
 
     useLeaveListener(() => {
-        if (manualSync !== initialManualSync) {
+        if (manualSync !== savedSyncRef.current) {
+            savedSyncRef.current = manualSync;
             saveManualSync();
         }
     });

@@ -19,7 +19,7 @@ async function reconcileFiles(services: Services, { slots }: Stores): Promise<vo
 }
 
 /** Everything that happens behind the splash screen. Rejects when the app cannot run. */
-export async function startUp(services: Services, stores: Stores): Promise<void> {
+export async function runStartup(services: Services, stores: Stores): Promise<void> {
     await loadAsync(fontAssets);
     await prepareDatabase(services.database);
     // A full disk must not lock the user out of Storage; the next launch tries again.
