@@ -23,12 +23,13 @@ const LEARNER_APPEARANCE: Appearance = {
 };
 
 /** A half-raised arm reaches further sideways than the instructor's, so the view is wider. */
-const HOME_CAMERA_ZOOM = 0.92;
+const PORTRAIT_ZOOM = 0.92;
+const LANDSCAPE_ZOOM = 1.15;
 
 function createHomeCamera(aspectRatio: number): PerspectiveCamera {
     const camera = createCamera(aspectRatio);
 
-    camera.zoom = HOME_CAMERA_ZOOM;
+    camera.zoom = aspectRatio < 1 ? PORTRAIT_ZOOM : LANDSCAPE_ZOOM;
     camera.updateProjectionMatrix();
 
     return camera;

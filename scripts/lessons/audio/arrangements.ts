@@ -2,7 +2,7 @@ import type { DrumName, SynthName } from './instruments';
 import type { MusicStyle } from '../rig/choreography';
 
 /** Root, third, fifth and top note, in semitones from the tonic. */
-export type Chord = readonly [number, number, number, number];
+type Chord = readonly [number, number, number, number];
 
 /** Patterns are in the notation of `parsePattern`; a digit is an index into the bar's chord. */
 export interface Arrangement {

@@ -18,7 +18,7 @@ const BARS_PER_PHRASE = 2;
 const FADE_OUT_S = 0.25;
 const PEAK_AMPLITUDE = 0.7;
 
-export interface BackingTrackOptions extends Pick<
+interface BackingTrackOptions extends Pick<
     Choreography,
     'musicStyle' | 'tempoBpm' | 'countInBeats' | 'totalBeats'
 > {

@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 
 export const SAMPLE_RATE_HZ = 44_100;
 
-export interface Note {
+interface Note {
     frequencyHz: number;
     durationS: number;
 }

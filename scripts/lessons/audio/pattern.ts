@@ -2,7 +2,7 @@ export const BEATS_PER_BAR = 4;
 
 const STEPS_PER_BEAT = 4;
 
-export interface PatternEvent {
+interface PatternEvent {
     symbol: string;
     /** Onset, from the start of the bar. */
     beat: number;

@@ -12,7 +12,7 @@ const TRUNK_TOP_Y = 1.36;
 const TRUNK_CAP_HEIGHT = 0.075;
 
 /** A straight limb in the xy plane. */
-export interface LimbAxis {
+interface LimbAxis {
     origin: Vector3;
     direction: Vector3;
 }

@@ -12,7 +12,7 @@ const LINE_COLOUR = '#2b1730';
 const EYE_OUTLINE = 'M18 0C23 -17 45 -18 52 -3C43 6 28 6 18 0';
 
 /** Returns the colour of the face at a bind-pose position, projected from the front. */
-export type FaceTexture = (x: number, y: number) => Colour;
+type FaceTexture = (x: number, y: number) => Colour;
 
 /** `sign` keeps the catchlight on the side of the key light when the eye is mirrored. */
 function drawOpenEye(context: SKRSContext2D, sign: number): void {

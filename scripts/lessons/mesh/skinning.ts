@@ -6,7 +6,7 @@ import { BIND_POSITIONS } from '../rig/bind-pose';
 import { BONE_NAMES, type SkeletonPose } from '../rig/skeleton';
 
 /** A rigid transform. Unlike matrices, blending these keeps the volume of a bent joint. */
-export interface DualQuaternion {
+interface DualQuaternion {
     real: Vector4;
     dual: Vector4;
 }

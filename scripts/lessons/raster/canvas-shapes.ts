@@ -1,6 +1,6 @@
 import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 
-export type FillStyle = SKRSContext2D['fillStyle'];
+type FillStyle = SKRSContext2D['fillStyle'];
 
 export type Rectangle = [x: number, y: number, width: number, height: number];
 

@@ -15,7 +15,7 @@ export interface Scene {
 }
 
 /** Returns RGBA pixels. A null `pose` leaves the scene empty. */
-export type FrameRenderer = (
+type FrameRenderer = (
     pose: SkeletonPose | null,
     remainingCountInBeats?: number,
 ) => Uint8ClampedArray;
