@@ -1,5 +1,5 @@
-import { FakeVideoPlayer } from '../../test/fakes/video-player';
 import { PlaybackController } from './playback-controller';
+import { FakeVideoPlayer } from '../../test/fakes/video-player';
 
 const DURATION_MS = 10_000;
 
@@ -90,6 +90,31 @@ test('follows the first player when it stalls', async () => {
     jest.advanceTimersByTime(100);
 
     expect([leader.timeMs, follower.timeMs]).toEqual([1300, 1300]);
+});
+
+test('learns to hold one player back while the other is slow to start', async () => {
+    const { controller, leader, follower } = await createPlayingController(0);
+
+    for (let restartIndex = 0; restartIndex < 5; restartIndex++) {
+        jest.advanceTimersByTime(1000);
+        controller.seekTo(2000);
+        leader.stall(100);
+        jest.advanceTimersByTime(150);
+    }
+
+    expect(Math.abs(leader.timeMs - follower.timeMs)).toBeLessThan(10);
+});
+
+test('does not start a held-back player after a pause', async () => {
+    const { controller, leader, follower } = await createPlayingController(0);
+
+    leader.stall(100);
+    jest.advanceTimersByTime(1000);
+    controller.seekTo(2000);
+    controller.pause();
+    jest.advanceTimersByTime(1000);
+
+    expect(follower.isPlaying).toBe(false);
 });
 
 test('ignores a position that was reported before the latest seek', async () => {

@@ -13,7 +13,8 @@ import {
 } from './loop-range';
 import type { PlaybackSpeed } from './options';
 import { PlayedFrames } from './played-frames';
-import { PlayerGroup, type PlayerSource } from './player-group';
+import type { PlayerSource } from './player-channel';
+import { PlayerGroup } from './player-group';
 
 const TICK_INTERVAL_MS = 25;
 

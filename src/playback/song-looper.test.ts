@@ -1,5 +1,5 @@
-import { FakeAudio, FakeMusicPicker, SONG } from '../../test/fakes/music';
 import { SongLooper } from './song-looper';
+import { FakeAudio, FakeMusicPicker, SONG } from '../../test/fakes/music';
 
 function createLooper() {
     const audio = new FakeAudio();
