@@ -9,24 +9,24 @@ const TORSO_AND_BACK_LEG = 'M 3 -92 Q 56 90 -104 296';
 const FRONT_LEG = 'M 12 50 L 128 136 L 92 296';
 
 const DANCERS = [
-    { offsetX: -150, colour: '#ffffff' },
-    { offsetX: 164, colour: '#0a0a0a' },
+    { offsetX: -150, color: '#ffffff' },
+    { offsetX: 164, color: '#0a0a0a' },
 ];
 
-/** Draws two dancers in the same pose, centred on the canvas, for an icon `iconSize` pixels wide. */
-export function drawMark(context: SKRSContext2D, iconSize: number): void {
+/** Draws two dancers in the same pose, centred on the canvas, for an icon `iconSizePx` pixels wide. */
+export function drawMark(context: SKRSContext2D, iconSizePx: number): void {
     context.translate(context.canvas.width / 2, context.canvas.height / 2);
-    context.scale(iconSize / MARK_SIZE, iconSize / MARK_SIZE);
+    context.scale(iconSizePx / MARK_SIZE, iconSizePx / MARK_SIZE);
     context.lineWidth = LIMB_WIDTH;
     context.lineCap = 'round';
     context.lineJoin = 'round';
 
-    for (const { offsetX, colour } of DANCERS) {
+    for (const { offsetX, color } of DANCERS) {
         context.save();
         context.translate(offsetX, 0);
-        context.strokeStyle = colour;
+        context.strokeStyle = color;
         context.stroke(new Path2D(`${ARMS} ${TORSO_AND_BACK_LEG} ${FRONT_LEG}`));
-        context.fillStyle = colour;
+        context.fillStyle = color;
         context.beginPath();
         context.arc(HEAD.x, HEAD.y, HEAD.radius, 0, 2 * Math.PI);
         context.fill();

@@ -46,7 +46,9 @@ async function detectLandmarks({
     const image = new Image();
 
     model.setOptions(options);
-    model.onResults(({ poseLandmarks = [] }) => void landmarksByFrame.push(poseLandmarks));
+    model.onResults(({ poseLandmarks = [] }) => {
+        landmarksByFrame.push(poseLandmarks);
+    });
 
     for (const [frameIndex, frameUrl] of frameUrls.entries()) {
         image.src = frameUrl;

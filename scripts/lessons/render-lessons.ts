@@ -7,8 +7,9 @@ import { buildCharacter } from './character/character';
 import { CHOREOGRAPHIES } from './choreographies';
 import { getLessonTheme } from './lesson-themes';
 import { getLessonPaths } from './output/asset-paths';
-import { writeFormattedFile, writeLessonCatalogue } from './output/catalogues';
+import { writeLessonCatalogue } from './output/catalogues';
 import { computeVideoDurationMs } from './output/duration';
+import { writeFormattedFile } from './output/formatted-file';
 import { renderPoster } from './output/poster';
 import { createRigTrack, sampleTrackPoses } from './output/rig-track';
 import { encodeVideo, type VideoFormat } from './output/video-encoder';
@@ -24,7 +25,7 @@ const FIGURE_HEIGHT_FRACTION = 0.72;
 async function renderLesson(choreography: Choreography): Promise<void> {
     const { id, title, level, genre, tempoBpm, countInBeats, posterBeat } = choreography;
     const { width, height, fps } = LESSON_FORMAT;
-    const { backdrop, keySemitones, ...appearance } = getLessonTheme(id);
+    const { drawBackdrop, keySemitones, ...appearance } = getLessonTheme(id);
     const durationMs = computeVideoDurationMs(choreography);
     const metadata: LessonMetadata = {
         id,
@@ -43,7 +44,7 @@ async function renderLesson(choreography: Choreography): Promise<void> {
     const trackPoses = sampleTrackPoses(samplePose, durationMs);
     const posterPose = samplePose(convertBeatsToMs(posterBeat, tempoBpm));
     const camera = createFittedCamera(trackPoses, FIGURE_HEIGHT_FRACTION);
-    const scene = { backdrop, character: buildCharacter(appearance) };
+    const scene = { drawBackdrop, character: buildCharacter(appearance) };
     const renderPose = createFrameRenderer(scene, camera, LESSON_FORMAT);
 
     mkdirSync(paths.directory, { recursive: true });

@@ -2,24 +2,26 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import type { PerspectiveCamera } from 'three';
 
 import { drawLivingRoom } from './backdrops/living-room';
-import { type Appearance, CLOTH_COLOURS, HAIR_COLOURS, SKIN_COLOURS } from './character/appearance';
+import { type Appearance, CLOTH_COLORS, HAIR_COLORS, SKIN_COLORS } from './character/appearance';
 import { buildCharacter } from './character/character';
 import { getSamplePaths } from './output/asset-paths';
-import { writeFormattedFile, writeSampleCatalogue } from './output/catalogues';
+import { writeSampleCatalogue } from './output/catalogues';
+import { writeFormattedFile } from './output/formatted-file';
 import { createRigTrack, sampleTrackPoses } from './output/rig-track';
 import { encodeVideo } from './output/video-encoder';
 import { createFrameRenderer, type Scene } from './raster/frame-renderer';
 import { createCamera } from './rig/camera';
 import { SAMPLE_DEFINITIONS, type SampleDefinition } from './sample-definitions';
 import { selectByIds } from './select-by-ids';
+import type { SampleMetadata } from '../../dev/samples/sample-video';
 
 const LEARNER_APPEARANCE: Appearance = {
-    skinColour: SKIN_COLOURS.light,
-    hair: { style: 'bob', colour: HAIR_COLOURS.chestnut },
-    top: { style: 'tShirt', colour: CLOTH_COLOURS.teal },
-    trousers: { style: 'leggings', colour: CLOTH_COLOURS.charcoal },
-    shoeColour: CLOTH_COLOURS.violet,
-    accentColour: CLOTH_COLOURS.coral,
+    skinColor: SKIN_COLORS.light,
+    hair: { style: 'bob', color: HAIR_COLORS.chestnut },
+    top: { style: 'tShirt', color: CLOTH_COLORS.teal },
+    trousers: { style: 'leggings', color: CLOTH_COLORS.charcoal },
+    shoeColor: CLOTH_COLORS.violet,
+    accentColor: CLOTH_COLORS.coral,
 };
 
 /** A half-raised arm reaches further sideways than the instructor's, so the view is wider. */
@@ -38,7 +40,7 @@ function createHomeCamera(aspectRatio: number): PerspectiveCamera {
 async function renderSample(definition: SampleDefinition, scene: Scene): Promise<void> {
     const { id, title, lessonId, format, durationMs, samplePose } = definition;
     const { width, height, fps } = format;
-    const metadata = {
+    const metadata: SampleMetadata = {
         id,
         title,
         lessonId,
@@ -67,7 +69,7 @@ async function renderSample(definition: SampleDefinition, scene: Scene): Promise
 }
 
 async function renderSamples(ids: string[]): Promise<void> {
-    const scene = { backdrop: drawLivingRoom, character: buildCharacter(LEARNER_APPEARANCE) };
+    const scene = { drawBackdrop: drawLivingRoom, character: buildCharacter(LEARNER_APPEARANCE) };
 
     for (const definition of selectByIds(SAMPLE_DEFINITIONS, ids)) {
         await renderSample(definition, scene);

@@ -26,19 +26,34 @@ export interface SampleDefinition {
     samplePose: PoseSampler | null;
 }
 
-function dropArm(side: Side, centreMs: number): DroppedArm[] {
-    const startMs = centreMs - DROPPED_ARM_DURATION_MS / 2;
+function createDroppedArm(side: Side, centerMs: number): DroppedArm {
+    const startMs = centerMs - DROPPED_ARM_DURATION_MS / 2;
 
-    return [{ side, startMs, endMs: startMs + DROPPED_ARM_DURATION_MS }];
+    return { side, startMs, endMs: startMs + DROPPED_ARM_DURATION_MS };
 }
 
 /** Assigned to the lessons in turn. */
 const CAMERA_FAULTS: LearnerFaults[] = [
-    { delayMs: 200, timingDriftMs: 190, amplitude: 0.74, droppedArms: dropArm('right', 19_000) },
+    {
+        delayMs: 200,
+        timingDriftMs: 190,
+        amplitude: 0.74,
+        droppedArms: [createDroppedArm('right', 19_000)],
+    },
     { delayMs: 300, timingDriftMs: 260, amplitude: 0.6, isMirrored: true },
-    { delayMs: 100, timingDriftMs: 60, amplitude: 0.9, droppedArms: dropArm('left', 8000) },
+    {
+        delayMs: 100,
+        timingDriftMs: 60,
+        amplitude: 0.9,
+        droppedArms: [createDroppedArm('left', 8000)],
+    },
     { delayMs: 400, timingDriftMs: 220, amplitude: 0.7, isMirrored: true },
-    { delayMs: -200, timingDriftMs: 130, amplitude: 0.8, droppedArms: dropArm('left', 12_000) },
+    {
+        delayMs: -200,
+        timingDriftMs: 130,
+        amplitude: 0.8,
+        droppedArms: [createDroppedArm('left', 12_000)],
+    },
     { delayMs: 300, timingDriftMs: 180, amplitude: 0.55 },
 ];
 
@@ -68,7 +83,7 @@ export const SAMPLE_DEFINITIONS: SampleDefinition[] = [
             timingDriftMs: 90,
             amplitude: 0.84,
             isMirrored: true,
-            droppedArms: dropArm('left', 12_000 + DISCO_DELAY_MS),
+            droppedArms: [createDroppedArm('left', 12_000 + DISCO_DELAY_MS)],
             approachStartMs: computeVideoDurationMs(DISCO_POINTS_LESSON),
         }),
     },

@@ -1,4 +1,4 @@
-import { MathUtils } from 'three';
+import { getRandomNumber, setRandomSeed } from '../seeded-random';
 
 export const SAMPLE_RATE_HZ = 44_100;
 
@@ -13,11 +13,12 @@ export type Instrument = (timeS: number, note: Note) => number;
 /** Time after the end of a note by which every instrument is silent. */
 export const RELEASE_S = 0.45;
 
-/** Seeded, so that a track renders identically every time. */
-function createWhiteNoise(sampleCount: number): Float32Array {
-    MathUtils.seededRandom(sampleCount);
+const NOISE_SEED = 44_100;
 
-    return Float32Array.from({ length: sampleCount }, () => 2 * MathUtils.seededRandom() - 1);
+function createWhiteNoise(sampleCount: number): Float32Array {
+    setRandomSeed(NOISE_SEED);
+
+    return Float32Array.from({ length: sampleCount }, () => getRandomNumber(-1, 1));
 }
 
 const WHITE_NOISE = createWhiteNoise(SAMPLE_RATE_HZ);
@@ -51,15 +52,27 @@ function getEnvelope(timeS: number, { durationS }: Note, attackS: number, fadeS:
 }
 
 /** Two-operator frequency modulation; a higher `modulationIndex` gives a brighter tone. */
-function getFmTone(frequencyHz: number, timeS: number, modulationIndex: number, ratio = 1): number {
-    return getSine(frequencyHz, timeS, modulationIndex * getSine(frequencyHz * ratio, timeS));
+function getFmTone(
+    frequencyHz: number,
+    timeS: number,
+    modulationIndex: number,
+    modulatorRatio = 1,
+): number {
+    return getSine(
+        frequencyHz,
+        timeS,
+        modulationIndex * getSine(frequencyHz * modulatorRatio, timeS),
+    );
 }
+
+// Each instrument is a gain, times an oscillator or noise, times its envelopes.
 
 export const DRUMS = {
     kick: (timeS) => 0.9 * getSweep(190, 52, timeS) * getDecay(timeS, 0.09),
     snare: (timeS) =>
         0.3 * getSweep(300, 185, timeS) * getDecay(timeS, 0.04) +
         0.36 * getNoise(timeS) * getDecay(timeS, 0.055),
+    // Two 10 ms bursts, then a longer decay.
     clap: (timeS) =>
         0.36 *
         getNoise(timeS) *

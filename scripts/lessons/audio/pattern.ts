@@ -14,7 +14,9 @@ interface PatternEvent {
  * `swingBeats` delays the eighth note between two beats.
  */
 export function parsePattern(pattern: string, swingBeats = 0): PatternEvent[] {
-    return [...pattern.matchAll(/[\dx]-*/g)].map(({ 0: steps, index: stepIndex }) => {
+    return [...pattern.matchAll(/[\dx]-*/g)].map((match) => {
+        const [steps] = match;
+        const stepIndex = match.index;
         const isOffbeat = stepIndex % STEPS_PER_BEAT === STEPS_PER_BEAT / 2;
 
         return {

@@ -1,7 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
 import { drawFloor, drawWall, EXTENT_CM, getFloorStripPath, type Palette } from './backdrop';
-import { drawFloorboards, drawPotPlant } from './props';
+import { drawFloorboards, drawPotPlant } from './scenery';
 import {
     createVerticalGradient,
     fillGlow,
@@ -11,7 +11,7 @@ import {
     strokePath,
 } from '../raster/canvas-shapes';
 
-const WINDOW_CENTRES_X = [-74, 0, 74];
+const WINDOW_CENTERS_X = [-74, 0, 74];
 const WINDOW_HALF_WIDTH_CM = 28;
 const WALL_STRIPE_OPACITIES = ['e0', '90', '48'];
 
@@ -22,14 +22,14 @@ export function drawStudio(context: SKRSContext2D, palette: Palette): void {
     drawFloor(context, palette);
     drawFloorboards(context);
 
-    for (const centreX of WINDOW_CENTRES_X) {
-        const leftX = centreX - WINDOW_HALF_WIDTH_CM;
-        const rightX = centreX + WINDOW_HALF_WIDTH_CM;
+    for (const centerX of WINDOW_CENTERS_X) {
+        const leftX = centerX - WINDOW_HALF_WIDTH_CM;
+        const rightX = centerX + WINDOW_HALF_WIDTH_CM;
         const outline = `M${leftX} -48V-212A1 1 0 0 1 ${rightX} -212V-48Z`;
         const transoms = [-212, -158, -104].map((y) => `M${leftX} ${y}H${rightX}`).join('');
 
         fillPath(context, outline, daylight);
-        strokePath(context, `${transoms}M${centreX} -240V-48`, `${palette.wall[0]}70`, 1.2);
+        strokePath(context, `${transoms}M${centerX} -240V-48`, `${palette.wall[0]}70`, 1.2);
         strokePath(context, outline, '#ffffff', 2.6);
         fillPath(context, getFloorStripPath(leftX, rightX, 10, 74), '#ffffff2c');
     }

@@ -1,7 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
 import { drawFloor, drawWall, EXTENT_CM, type Palette } from './backdrop';
-import { drawFloorboards, drawPotPlant } from './props';
+import { drawFloorboards, drawPotPlant } from './scenery';
 import {
     createVerticalGradient,
     fillCircle,
@@ -18,8 +18,8 @@ const PALETTE: Palette = {
     highlight: '#fbf6ee',
     accent: '#cf7a55',
 };
-const WOOD_COLOUR = '#7d5638';
-const BOOK_COLOURS = ['#cf7a55', '#58798f', '#e3b95f', '#7d9c86', '#fbf6ee'];
+const WOOD_COLOR = '#7d5638';
+const BOOK_COLORS = ['#cf7a55', '#58798f', '#e3b95f', '#7d9c86', '#fbf6ee'];
 
 function drawWindow(context: SKRSContext2D): void {
     fillRectangle(
@@ -35,12 +35,12 @@ function drawWindow(context: SKRSContext2D): void {
         strokePath(context, `M${x + 7} -228v164m7 0v-164m7 0v164`, '#b98f5a38', 1.6);
     }
 
-    strokePath(context, 'M-174 -231H-32', WOOD_COLOUR, 2.4);
+    strokePath(context, 'M-174 -231H-32', WOOD_COLOR, 2.4);
 }
 
 function drawSofa(context: SKRSContext2D): void {
     fillPath(context, getEllipsePath(132, 7, 98, 5), '#40200f30');
-    strokePath(context, 'M56 -8l-2 14M208 -8l2 14', WOOD_COLOUR, 4);
+    strokePath(context, 'M56 -8l-2 14M208 -8l2 14', WOOD_COLOR, 4);
     fillRectangle(context, [52, -82, 160, 60], '#8ba79b', 12);
     fillRectangle(context, [52, -42, 160, 36], '#9db8ac', 6);
     strokePath(context, 'M132 -80V-22M56 -22H208', '#5f7d7260', 1);
@@ -51,7 +51,7 @@ function drawSofa(context: SKRSContext2D): void {
 }
 
 function drawPicture(context: SKRSContext2D, x: number, y: number): void {
-    fillRectangle(context, [x, y, 42, 54], WOOD_COLOUR, 1);
+    fillRectangle(context, [x, y, 42, 54], WOOD_COLOR, 1);
     fillRectangle(context, [x + 2, y + 2, 38, 50], PALETTE.highlight);
     fillCircle(context, x + 26, y + 18, 7, PALETTE.accent);
     fillPath(context, `M${x + 6} ${y + 47}l10 -22l8 14l4 -6l8 14Z`, '#58798f');
@@ -59,12 +59,12 @@ function drawPicture(context: SKRSContext2D, x: number, y: number): void {
 
 function drawFloorLamp(context: SKRSContext2D): void {
     fillGlow(context, 262, -150, 70, '#fff3c8b0');
-    strokePath(context, 'M262 -140V4m-14 0h28', WOOD_COLOUR, 2.6);
+    strokePath(context, 'M262 -140V4m-14 0h28', WOOD_COLOR, 2.6);
     fillPath(context, 'M248 -170h28l9 34h-46Z', '#fff6dc');
 }
 
 function drawBookcase(context: SKRSContext2D): void {
-    fillRectangle(context, [-306, -158, 84, 162], WOOD_COLOUR, 2);
+    fillRectangle(context, [-306, -158, 84, 162], WOOD_COLOR, 2);
 
     for (let shelfIndex = 0; shelfIndex < 4; shelfIndex++) {
         const shelfY = -120 + 39 * shelfIndex;
@@ -73,9 +73,9 @@ function drawBookcase(context: SKRSContext2D): void {
 
         for (let bookIndex = 0; bookIndex < 8 - (shelfIndex % 3); bookIndex++) {
             const height = 22 + ((bookIndex * 5 + shelfIndex * 3) % 8);
-            const colour = BOOK_COLOURS[(bookIndex + 2 * shelfIndex) % BOOK_COLOURS.length];
+            const color = BOOK_COLORS[(bookIndex + 2 * shelfIndex) % BOOK_COLORS.length];
 
-            fillRectangle(context, [-300 + 8 * bookIndex, shelfY + 1 - height, 7, height], colour);
+            fillRectangle(context, [-300 + 8 * bookIndex, shelfY + 1 - height, 7, height], color);
         }
     }
 }

@@ -2,7 +2,7 @@ import type { SKRSContext2D } from '@napi-rs/canvas';
 import { MathUtils } from 'three';
 
 import { drawFloor, drawWall, EXTENT_CM, type Palette } from './backdrop';
-import { drawMat } from './props';
+import { drawMat } from './scenery';
 import {
     fillCircle,
     fillGlow,
@@ -11,11 +11,14 @@ import {
     type Rectangle,
     strokePath,
 } from '../raster/canvas-shapes';
-
-const { lerp, seededRandom } = MathUtils;
+import { getRandomNumber, setRandomSeed } from '../seeded-random';
 
 const SKYLINE_HALF_WIDTH_CM = 160;
 const LIT_WINDOW_PROBABILITY = 0.4;
+const CLOUD_POSITIONS = [
+    { x: -104, y: -222 },
+    { x: 44, y: -248 },
+];
 const FROND_ANGLES_DEG = [-75, -35, 5, 45];
 
 /** From the furthest to the nearest. */
@@ -30,10 +33,7 @@ function drawSky(context: SKRSContext2D, palette: Palette, sunY: number): void {
     fillGlow(context, 0, sunY, 150, `${palette.highlight}90`);
     fillCircle(context, 0, sunY, 66, `${palette.highlight}e0`);
 
-    for (const [x, y] of [
-        [-104, -222],
-        [44, -248],
-    ]) {
+    for (const { x, y } of CLOUD_POSITIONS) {
         fillPath(
             context,
             `M${x} ${y}a7 7 0 0 1 3 -13a13 13 0 0 1 24 -5a10 10 0 0 1 16 6a6 6 0 0 1 3 12Z`,
@@ -42,15 +42,11 @@ function drawSky(context: SKRSContext2D, palette: Palette, sunY: number): void {
     }
 }
 
-function drawWindows(
-    context: SKRSContext2D,
-    [leftX, topY, width]: Rectangle,
-    colour: string,
-): void {
+function drawWindows(context: SKRSContext2D, [leftX, topY, width]: Rectangle, color: string): void {
     for (let x = leftX + 4; x < leftX + width - 6; x += 7) {
         for (let y = topY + 6; y < 0; y += 10) {
-            if (seededRandom() < LIT_WINDOW_PROBABILITY) {
-                fillRectangle(context, [x, y, 3.4, 5], colour);
+            if (getRandomNumber(0, 1) < LIT_WINDOW_PROBABILITY) {
+                fillRectangle(context, [x, y, 3.4, 5], color);
             }
         }
     }
@@ -60,15 +56,18 @@ function drawWindows(
 function drawBuildings(
     context: SKRSContext2D,
     palette: Palette,
-    maxHeight: number,
+    maxHeightCm: number,
     tint: string,
 ): void {
-    seededRandom(maxHeight);
+    // Each row of buildings has a different height, and so a different seed.
+    setRandomSeed(maxHeightCm);
 
-    for (let x = -SKYLINE_HALF_WIDTH_CM; x < SKYLINE_HALF_WIDTH_CM;) {
-        const width = lerp(20, 34, seededRandom());
-        const centreFactor = lerp(0.45, 1, Math.min(1, Math.abs(x + width / 2) / 100));
-        const height = maxHeight * centreFactor * lerp(0.65, 1, seededRandom());
+    let x = -SKYLINE_HALF_WIDTH_CM;
+
+    while (x < SKYLINE_HALF_WIDTH_CM) {
+        const width = getRandomNumber(20, 34);
+        const centerFactor = MathUtils.lerp(0.45, 1, Math.min(1, Math.abs(x + width / 2) / 100));
+        const height = maxHeightCm * centerFactor * getRandomNumber(0.65, 1);
         const building: Rectangle = [x, -height, width, height];
 
         fillRectangle(context, building, palette.wall[1]);
@@ -78,8 +77,8 @@ function drawBuildings(
     }
 }
 
-function drawPalmTree(context: SKRSContext2D, colour: string): void {
-    fillPath(context, 'M104 2Q112 -100 85 -190H90Q120 -100 114 2Z', colour);
+function drawPalmTree(context: SKRSContext2D, color: string): void {
+    fillPath(context, 'M104 2Q112 -100 85 -190H90Q120 -100 114 2Z', color);
 
     for (const sign of [1, -1]) {
         for (const angleDeg of FROND_ANGLES_DEG) {
@@ -87,7 +86,7 @@ function drawPalmTree(context: SKRSContext2D, colour: string): void {
             context.translate(87, -190);
             context.scale(sign, 1);
             context.rotate(MathUtils.degToRad(angleDeg + 10));
-            fillPath(context, 'M0 0Q22 -20 46 4Q22 -5 0 0', colour);
+            fillPath(context, 'M0 0Q22 -20 46 4Q22 -5 0 0', color);
             context.restore();
         }
     }

@@ -9,7 +9,7 @@ import { BIND_POSITIONS } from '../rig/bind-pose';
 const TRUNK_BOTTOM_Y = 0.94;
 const TRUNK_TOP_Y = 1.36;
 /** Height of the dome that closes each end of the trunk. */
-const TRUNK_CAP_HEIGHT = 0.075;
+const TRUNK_CAP_HEIGHT_M = 0.075;
 
 /** A straight limb in the xy plane. */
 interface LimbAxis {
@@ -69,7 +69,7 @@ export function getTrunkDistance(x: number, y: number, z: number): number {
     const overhang = y - MathUtils.clamp(y, TRUNK_BOTTOM_Y, TRUNK_TOP_Y);
 
     return (
-        (getLength(x / getTrunkHalfWidth(y), overhang / TRUNK_CAP_HEIGHT, z / halfDepth) - 1) *
+        (getLength(x / getTrunkHalfWidth(y), overhang / TRUNK_CAP_HEIGHT_M, z / halfDepth) - 1) *
         halfDepth
     );
 }

@@ -1,6 +1,6 @@
-import type { Colour } from '../raster/colour';
+import type { Color } from '../raster/color';
 
-export const SKIN_COLOURS = {
+export const SKIN_COLORS = {
     fair: 0xf3c2a2,
     light: 0xe9ae86,
     tan: 0xdb966e,
@@ -8,7 +8,7 @@ export const SKIN_COLOURS = {
     deep: 0x8f5a3a,
 };
 
-export const HAIR_COLOURS = {
+export const HAIR_COLORS = {
     black: 0x292031,
     plum: 0x361d38,
     chestnut: 0x5c3223,
@@ -17,7 +17,7 @@ export const HAIR_COLOURS = {
     pink: 0xf487b6,
 };
 
-export const CLOTH_COLOURS = {
+export const CLOTH_COLORS = {
     coral: 0xff5461,
     crimson: 0xe02849,
     orange: 0xff7a33,
@@ -42,12 +42,12 @@ export type TopStyle = 'cropTop' | 'vest' | 'tShirt' | 'longSleeve';
 export type TrouserStyle = 'joggers' | 'leggings' | 'flares' | 'shorts';
 
 export interface Appearance {
-    skinColour: Colour;
-    hair: { style: HairStyle; colour: Colour };
-    top: { style: TopStyle; colour: Colour };
-    trousers: { style: TrouserStyle; colour: Colour };
+    skinColor: Color;
+    hair: { style: HairStyle; color: Color };
+    top: { style: TopStyle; color: Color };
+    trousers: { style: TrouserStyle; color: Color };
     /** Null for bare feet. */
-    shoeColour: Colour | null;
+    shoeColor: Color | null;
     /** Hair ties, earrings and the left wristband, which tells the arms apart. */
-    accentColour: Colour;
+    accentColor: Color;
 }

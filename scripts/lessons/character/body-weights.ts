@@ -6,14 +6,14 @@ import {
     type BoneName,
     OPPOSITE_SIDES,
     type Side,
-    THIGH_LENGTH,
-    UPPER_ARM_LENGTH,
+    THIGH_LENGTH_M,
+    UPPER_ARM_LENGTH_M,
 } from '../rig/skeleton';
 
 const { smoothstep } = MathUtils;
 
-const ELBOW_BLEND_LENGTH = 0.035;
-const KNEE_BLEND_LENGTH = 0.06;
+const ELBOW_BLEND_LENGTH_M = 0.035;
+const KNEE_BLEND_LENGTH_M = 0.06;
 /** Above this height the thighs are joined, and share the vertices near x = 0. */
 const CROTCH_Y = 0.8;
 
@@ -57,7 +57,11 @@ export function getUpperBodyWeights(signedX: number, y: number): BoneWeights {
         [
             `${side}Forearm`,
             armMask *
-                smoothstep(armOffset - UPPER_ARM_LENGTH, -ELBOW_BLEND_LENGTH, ELBOW_BLEND_LENGTH),
+                smoothstep(
+                    armOffset - UPPER_ARM_LENGTH_M,
+                    -ELBOW_BLEND_LENGTH_M,
+                    ELBOW_BLEND_LENGTH_M,
+                ),
         ],
     ]);
 }
@@ -71,7 +75,7 @@ export function getLowerBodyWeights(signedX: number, y: number): BoneWeights {
         [`${side}Thigh`, smoothstep(legOffset + (x - LEG_AXIS.origin.x) / 4, -0.09, 0.11)],
         [
             `${side}Shin`,
-            smoothstep(legOffset - THIGH_LENGTH, -KNEE_BLEND_LENGTH, KNEE_BLEND_LENGTH),
+            smoothstep(legOffset - THIGH_LENGTH_M, -KNEE_BLEND_LENGTH_M, KNEE_BLEND_LENGTH_M),
         ],
     ]);
     const thighWeight = weights[`${side}Thigh`] ?? 0;

@@ -11,13 +11,15 @@ import {
     smoothAttribute,
     type SmoothingRegion,
 } from '../mesh/laplacian-smoothing';
+import type { Mesh } from '../mesh/mesh';
 import { type BoneInfluence, computeInfluences } from '../mesh/skin-weights';
 import { computeBoneTransforms, skinMesh } from '../mesh/skinning';
-import { extractSurface, type Mesh } from '../mesh/surface-nets';
+import { extractSurface } from '../mesh/surface-nets';
 import type { Material } from '../raster/lighting';
 import { SIDES, type SkeletonPose } from '../rig/skeleton';
 
 const JOINT_SMOOTHING_PASS_COUNT = 8;
+const VECTOR_COMPONENT_COUNT = 3;
 
 interface CharacterPart {
     bindMesh: Mesh;
@@ -32,6 +34,10 @@ interface CharacterPart {
 
 export type Character = CharacterPart[];
 
+function smoothJoints(vectors: Float32Array, region: SmoothingRegion): void {
+    smoothAttribute(vectors, VECTOR_COMPONENT_COUNT, region, JOINT_SMOOTHING_PASS_COUNT);
+}
+
 function buildPart({
     field,
     grid,
@@ -45,7 +51,7 @@ function buildPart({
         : [];
     const materialPositions = bindMesh.positions.slice();
 
-    smoothAttribute(materialPositions, 3, smoothingRegion, JOINT_SMOOTHING_PASS_COUNT);
+    smoothJoints(materialPositions, smoothingRegion);
 
     return {
         bindMesh,
@@ -77,7 +83,7 @@ export function poseCharacter(character: Character, pose: SkeletonPose): void {
 
     for (const { bindMesh, posedMesh, influences, smoothingRegion } of character) {
         skinMesh(bindMesh, influences, boneTransforms, posedMesh);
-        smoothAttribute(posedMesh.positions, 3, smoothingRegion, JOINT_SMOOTHING_PASS_COUNT);
-        smoothAttribute(posedMesh.normals, 3, smoothingRegion, JOINT_SMOOTHING_PASS_COUNT);
+        smoothJoints(posedMesh.positions, smoothingRegion);
+        smoothJoints(posedMesh.normals, smoothingRegion);
     }
 }

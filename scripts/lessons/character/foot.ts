@@ -3,16 +3,16 @@ import { MathUtils } from 'three';
 import type { Appearance } from './appearance';
 import type { PartModel } from './part';
 import { blendFields, createCapsule, createEllipsoid, getSmoothMax } from '../mesh/distance-fields';
-import { WHITE } from '../raster/colour';
+import { WHITE } from '../raster/color';
 import { BIND_POSITIONS } from '../rig/bind-pose';
-import { ANKLE_HEIGHT, type Side, SIDE_SIGNS } from '../rig/skeleton';
+import { ANKLE_HEIGHT_M, type Side, SIDE_SIGNS } from '../rig/skeleton';
 
 // Feet are modelled with the origin on the sole below the ankle, and +x towards the little toe.
 
 const { smoothstep } = MathUtils;
 
-const SOLE_HEIGHT = 0.033;
-const LACE_SPACING = 0.022;
+const SOLE_HEIGHT_M = 0.033;
+const LACE_SPACING_M = 0.022;
 
 const getShoeUpperDistance = blendFields(0.035, [
     createCapsule([0, 0.04, -0.022], [0, 0.028, 0.135], 0.04), // Heel to toe
@@ -40,15 +40,15 @@ function getShoeDistance(x: number, y: number, z: number): number {
 }
 
 function isOnLace(x: number, z: number): boolean {
-    const isOnTongue = Math.abs(x) < 0.02 && z > 2 * LACE_SPACING && z < 5 * LACE_SPACING;
+    const isOnTongue = Math.abs(x) < 0.02 && z > 2 * LACE_SPACING_M && z < 5 * LACE_SPACING_M;
 
-    return isOnTongue && Math.abs((z % LACE_SPACING) - LACE_SPACING / 2) < 0.004;
+    return isOnTongue && Math.abs((z % LACE_SPACING_M) - LACE_SPACING_M / 2) < 0.004;
 }
 
-export function modelFoot({ shoeColour, skinColour }: Appearance, side: Side): PartModel {
+export function modelFoot({ shoeColor, skinColor }: Appearance, side: Side): PartModel {
     const ankle = BIND_POSITIONS[`${side}Foot`];
-    const soleY = ankle.y - ANKLE_HEIGHT;
-    const getDistance = shoeColour === null ? getBareFootDistance : getShoeDistance;
+    const soleY = ankle.y - ANKLE_HEIGHT_M;
+    const getDistance = shoeColor === null ? getBareFootDistance : getShoeDistance;
 
     return {
         field: (x, y, z) =>
@@ -68,12 +68,12 @@ export function modelFoot({ shoeColour, skinColour }: Appearance, side: Side): P
             return { [`${side}Foot`]: 1 - toeWeight, [`${side}Toe`]: toeWeight };
         },
         material: {
-            getColour: ({ x, y, z }) => {
-                if (shoeColour === null) {
-                    return skinColour;
+            getColor: ({ x, y, z }) => {
+                if (shoeColor === null) {
+                    return skinColor;
                 }
 
-                return y - soleY < SOLE_HEIGHT || isOnLace(x - ankle.x, z) ? WHITE : shoeColour;
+                return y - soleY < SOLE_HEIGHT_M || isOnLace(x - ankle.x, z) ? WHITE : shoeColor;
             },
         },
     };

@@ -55,7 +55,7 @@ function createBob(): DistanceField {
 
 /** Spheres on a Fibonacci lattice around the head, except over the face and neck. */
 function createCurls(): DistanceField {
-    const centre = new Vector3(0, 1.68, -0.022);
+    const center = new Vector3(0, 1.68, -0.022);
     const curls = Array.from({ length: CURL_COUNT }, (_, index) =>
         new Vector3()
             .setFromSphericalCoords(
@@ -63,7 +63,7 @@ function createCurls(): DistanceField {
                 Math.acos(1 - (2 * index + 1) / CURL_COUNT),
                 index * GOLDEN_ANGLE_RAD,
             )
-            .add(centre),
+            .add(center),
     )
         .filter(({ y, z }) => y > 1.6 + 0.135 * smoothstep(z, -0.03, 0.05))
         .map((position) => createSphere(position.toArray(), 0.032));

@@ -11,6 +11,9 @@ import { BIND_POSITIONS } from '../rig/bind-pose';
 import { PONYTAIL_BONE_NAMES } from '../rig/skeleton';
 
 const HAIR_GLOSS = 0.11;
+/** Keeps an inverse-distance weight finite at distance 0. */
+const WEIGHT_EPSILON = 0.001;
+const WEIGHT_FALLOFF_EXPONENT = 3;
 const PONYTAIL_CAPSULE_COUNT = 40;
 const PONYTAIL_JOINTS = PONYTAIL_BONE_NAMES.map((boneName) => BIND_POSITIONS[boneName]);
 
@@ -26,7 +29,7 @@ function getPonytailWeights(_: number, y: number, z: number): BoneWeights {
     const weights = PONYTAIL_JOINTS.slice(1).map((end, index) => {
         const middle = end.clone().lerp(PONYTAIL_JOINTS[index], 0.5);
 
-        return (0.001 + middle.distanceToSquared(point)) ** -3;
+        return (WEIGHT_EPSILON + middle.distanceToSquared(point)) ** -WEIGHT_FALLOFF_EXPONENT;
     });
     const totalWeight = weights.reduce((sum, weight) => sum + weight);
 
@@ -65,13 +68,13 @@ function modelRigidPart(field: DistanceField, material: Material): PartModel {
     };
 }
 
-export function modelHair({ hair: { style, colour }, accentColour }: Appearance): PartModel[] {
+export function modelHair({ hair: { style, color }, accentColor }: Appearance): PartModel[] {
     const { hair, accessory } = HAIR_SHAPES[style];
-    const hairMaterial = { getColour: () => colour, gloss: HAIR_GLOSS };
+    const hairMaterial = { getColor: () => color, gloss: HAIR_GLOSS };
     const parts = [modelRigidPart(hair, hairMaterial)];
 
     if (accessory) {
-        parts.push(modelRigidPart(accessory, { getColour: () => accentColour }));
+        parts.push(modelRigidPart(accessory, { getColor: () => accentColor }));
     }
 
     if (style === 'ponytail') {

@@ -3,14 +3,14 @@ import type { Appearance } from './appearance';
 import type { PartModel } from './part';
 import { blendFields, createCapsule, createEllipsoid, getSmoothMax } from '../mesh/distance-fields';
 import type { Grid } from '../mesh/surface-nets';
-import { WHITE } from '../raster/colour';
+import { WHITE } from '../raster/color';
 import { BIND_POSITIONS } from '../rig/bind-pose';
-import { FOREARM_LENGTH, type Side, SIDE_SIGNS, UPPER_ARM_LENGTH } from '../rig/skeleton';
+import { FOREARM_LENGTH_M, type Side, SIDE_SIGNS, UPPER_ARM_LENGTH_M } from '../rig/skeleton';
 
-const WRIST_OFFSET = UPPER_ARM_LENGTH + FOREARM_LENGTH;
-const WRISTBAND_OFFSET = WRIST_OFFSET - 0.028;
-const WRISTBAND_HALF_WIDTH = 0.026;
-const WRISTBAND_THICKNESS = 0.007;
+const WRIST_OFFSET_M = UPPER_ARM_LENGTH_M + FOREARM_LENGTH_M;
+const WRISTBAND_OFFSET_M = WRIST_OFFSET_M - 0.028;
+const WRISTBAND_HALF_WIDTH_M = 0.026;
+const WRISTBAND_THICKNESS_M = 0.007;
 
 /** Origin at the wrist; x runs to the fingertips, y out of the back of the hand, z to the thumb. */
 const getHandDistance = blendFields(0.009, [
@@ -34,37 +34,37 @@ function createWristGrid(side: Side, halfWidth: number): Grid {
     };
 }
 
-export function modelHand({ skinColour }: Appearance, side: Side): PartModel {
+export function modelHand({ skinColor }: Appearance, side: Side): PartModel {
     const sign = SIDE_SIGNS[side];
 
     return {
         field: (x, y, z) =>
             getHandDistance(
-                getAxialOffset(ARM_AXIS, x * sign, y) - WRIST_OFFSET,
+                getAxialOffset(ARM_AXIS, x * sign, y) - WRIST_OFFSET_M,
                 getLateralOffset(ARM_AXIS, x * sign, y),
                 z - ARM_AXIS.origin.z,
             ),
         grid: createWristGrid(side, 0.17),
         getWeights: () => ({ [`${side}Hand`]: 1 }),
-        material: { getColour: () => skinColour },
+        material: { getColor: () => skinColor },
     };
 }
 
-export function modelWristband({ accentColour }: Appearance, side: Side): PartModel {
+export function modelWristband({ accentColor }: Appearance, side: Side): PartModel {
     const sign = SIDE_SIGNS[side];
 
     return {
         field: (x, y, z) => {
-            const centreOffset = getAxialOffset(ARM_AXIS, x * sign, y) - WRISTBAND_OFFSET;
+            const centerOffset = getAxialOffset(ARM_AXIS, x * sign, y) - WRISTBAND_OFFSET_M;
 
             return getSmoothMax(
-                getArmDistance(x * sign, y, z) - WRISTBAND_THICKNESS,
-                Math.abs(centreOffset) - WRISTBAND_HALF_WIDTH,
+                getArmDistance(x * sign, y, z) - WRISTBAND_THICKNESS_M,
+                Math.abs(centerOffset) - WRISTBAND_HALF_WIDTH_M,
                 0.006,
             );
         },
         grid: createWristGrid(side, 0.08),
         getWeights: () => ({ [`${side}Forearm`]: 1 }),
-        material: { getColour: () => (side === 'left' ? accentColour : WHITE) },
+        material: { getColor: () => (side === 'left' ? accentColor : WHITE) },
     };
 }

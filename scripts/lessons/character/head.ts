@@ -23,9 +23,9 @@ const getHeadDistance = blendFields(0.012, [
     createEllipsoid([0.084, 1.61, 0], [0.011, 0.022, 0.015]), // Ear
 ]);
 
-export function modelHead({ skinColour }: Appearance): PartModel {
-    const sampleOpenFace = createFaceTexture(skinColour, false);
-    const sampleBlinkingFace = createFaceTexture(skinColour, true);
+export function modelHead({ skinColor }: Appearance): PartModel {
+    const sampleOpenFace = createFaceTexture(skinColor, false);
+    const sampleBlinkingFace = createFaceTexture(skinColor, true);
 
     return {
         field: mirrorField(getHeadDistance),
@@ -35,20 +35,20 @@ export function modelHead({ skinColour }: Appearance): PartModel {
             // Shade and cast shadows would hide the features at this size.
             normalBias: new Vector3(0, 0.2, 0.35),
             shadowOpacity: 0.25,
-            getColour: ({ x, y, z }, isBlinking) => {
+            getColor: ({ x, y, z }, isBlinking) => {
                 const sampleFace = isBlinking ? sampleBlinkingFace : sampleOpenFace;
 
-                return z > FACE_MIN_Z ? sampleFace(x, y) : skinColour;
+                return z > FACE_MIN_Z ? sampleFace(x, y) : skinColor;
             },
         },
     };
 }
 
-export function modelEarrings({ accentColour }: Appearance): PartModel {
+export function modelEarrings({ accentColor }: Appearance): PartModel {
     return {
         field: mirrorField(createTorus([0.088, 1.577, 0.006], [0.6, 0, 0.8], 0.013, 0.0035)),
         grid: { min: [-0.12, 1.55, -0.02], max: [0.12, 1.61, 0.03], cellSize: 0.003 },
         getWeights: () => ({ head: 1 }),
-        material: { getColour: () => accentColour },
+        material: { getColor: () => accentColor },
     };
 }

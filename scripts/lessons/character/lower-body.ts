@@ -18,18 +18,18 @@ import {
     mirrorField,
 } from '../mesh/distance-fields';
 import type { RadiusProfile } from '../mesh/radius-profile';
-import { mixColours, WHITE } from '../raster/colour';
+import { mixColors, WHITE } from '../raster/color';
 
 const { smoothstep } = MathUtils;
 
 const WAISTBAND_TOP_Y = 1.095;
 const WAISTBAND_BOTTOM_Y = 1.055;
-const WAISTBAND_THICKNESS = 0.005;
+const WAISTBAND_THICKNESS_M = 0.005;
 /** The waistband and cuffs are the trousers' colour mixed with this. */
 const BAND_TINT = 0x140a50;
 /** Distance down the leg at which socks start. */
-const SOCK_OFFSET = 0.73;
-const STRIPE_HALF_WIDTH = 0.008;
+const SOCK_OFFSET_M = 0.73;
+const STRIPE_HALF_WIDTH_M = 0.008;
 
 const BARE_LEG_PROFILE: RadiusProfile = {
     positions: [0, 0.11, 0.25, 0.42, 0.54, 0.68, 0.79, 0.86],
@@ -80,13 +80,13 @@ const getBareLegDistance = createLimb(LEG_AXIS, BARE_LEG_PROFILE);
 function isOnSideStripe(x: number, y: number, z: number): boolean {
     const stripeZ = 0.03 + 0.022 * smoothstep(y, 0.2, 0.7);
 
-    return Math.abs(z - stripeZ) < STRIPE_HALF_WIDTH && getLateralOffset(LEG_AXIS, x, y) > 0;
+    return Math.abs(z - stripeZ) < STRIPE_HALF_WIDTH_M && getLateralOffset(LEG_AXIS, x, y) > 0;
 }
 
-export function modelLowerBody({ trousers, skinColour, shoeColour }: Appearance): PartModel {
+export function modelLowerBody({ trousers, skinColor, shoeColor }: Appearance): PartModel {
     const { profile, cuffLength, hasSideStripe } = TROUSER_CUTS[trousers.style];
     const hemOffset = Math.max(...profile.positions);
-    const bandColour = mixColours(trousers.colour, BAND_TINT, 0.3);
+    const bandColor = mixColors(trousers.color, BAND_TINT, 0.3);
     const getClothDistance = blendFields(0.04, [
         getTrunkDistance,
         createLimb(LEG_AXIS, profile),
@@ -96,7 +96,7 @@ export function modelLowerBody({ trousers, skinColour, shoeColour }: Appearance)
     return {
         field: mirrorField((x, y, z) => {
             const clothDistance =
-                getClothDistance(x, y, z) - WAISTBAND_THICKNESS * smoothstep(y, 0.9, 1.05);
+                getClothDistance(x, y, z) - WAISTBAND_THICKNESS_M * smoothstep(y, 0.9, 1.05);
             const openingDistance = Math.max(
                 y - WAISTBAND_TOP_Y,
                 getAxialOffset(LEG_AXIS, x, y) - hemOffset,
@@ -109,18 +109,18 @@ export function modelLowerBody({ trousers, skinColour, shoeColour }: Appearance)
         getWeights: getLowerBodyWeights,
         getSmoothingStrength: (_, y) => 0.9 * (1 - smoothstep(Math.abs(y - 0.88), 0.08, 0.16)),
         material: {
-            getColour: ({ x, y, z }) => {
+            getColor: ({ x, y, z }) => {
                 const legOffset = getAxialOffset(LEG_AXIS, Math.abs(x), y);
 
                 if (legOffset > hemOffset + 0.002) {
-                    return shoeColour !== null && legOffset > SOCK_OFFSET ? WHITE : skinColour;
+                    return shoeColor !== null && legOffset > SOCK_OFFSET_M ? WHITE : skinColor;
                 }
 
                 if (y > WAISTBAND_BOTTOM_Y || legOffset > hemOffset - cuffLength) {
-                    return bandColour;
+                    return bandColor;
                 }
 
-                return hasSideStripe && isOnSideStripe(Math.abs(x), y, z) ? WHITE : trousers.colour;
+                return hasSideStripe && isOnSideStripe(Math.abs(x), y, z) ? WHITE : trousers.color;
             },
         },
     };

@@ -11,7 +11,7 @@ import {
     getSmoothMax,
     mirrorField,
 } from '../mesh/distance-fields';
-import { WHITE } from '../raster/colour';
+import { WHITE } from '../raster/color';
 
 const { smoothstep } = MathUtils;
 
@@ -103,7 +103,7 @@ function getOpeningInset(cut: TopCut, x: number, y: number): number {
     return Math.min((necklineRadius - 1) * cut.necklineHalfWidth, getSleeveInset(cut, x, y));
 }
 
-export function modelUpperBody({ top, skinColour }: Appearance): PartModel {
+export function modelUpperBody({ top, skinColor }: Appearance): PartModel {
     const cut = TOP_CUTS[top.style];
 
     return {
@@ -123,17 +123,17 @@ export function modelUpperBody({ top, skinColour }: Appearance): PartModel {
             return 0.9 * (1 - smoothstep(shoulderDistance, 0.06, 0.11));
         },
         material: {
-            getColour: ({ x, y }) => {
+            getColor: ({ x, y }) => {
                 const openingInset = getOpeningInset(cut, Math.abs(x), y);
                 const hemInset = y - cut.hemY;
 
                 if (openingInset < 0 || hemInset < 0) {
-                    return skinColour;
+                    return skinColor;
                 }
 
                 return openingInset < cut.trimWidth || hemInset < cut.hemBandWidth
                     ? WHITE
-                    : top.colour;
+                    : top.color;
             },
         },
     };

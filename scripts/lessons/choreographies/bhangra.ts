@@ -9,7 +9,7 @@ import {
     RAISED_PUMPS,
     SQUAT_AND_RISE,
     SWEEP_AND_REACH,
-    WING_PUMPS,
+    SIDE_PUMPS,
 } from '../moves/bhangra';
 import { SWAY_COUNT_IN } from '../moves/count-ins';
 import { TWO_STEP } from '../moves/hip-hop';
@@ -23,16 +23,16 @@ export const BHANGRA_LESSON = defineChoreography({
     genre: 'Bhangra',
     tempoBpm: 120,
     musicStyle: 'hipHop',
-    bounceDepth: 0.034,
+    bounceDepthM: 0.034,
     posterBeat: 13.2,
     countIn: SWAY_COUNT_IN,
     phrases: [
-        [HEEL_DIGS, WING_PUMPS],
+        [HEEL_DIGS, SIDE_PUMPS],
         [DHAMAAL, RAISED_PUMPS],
         [DIAGONAL_KICKS, SWEEP_AND_REACH],
         [TWO_STEP, HAND_AT_EAR_PUMPS],
         [SQUAT_AND_RISE, LOW_AND_HIGH_CLAPS],
-        [DIAGONAL_KICKS, WING_PUMPS],
+        [DIAGONAL_KICKS, SIDE_PUMPS],
         [DHAMAAL, HAND_AT_EAR_PUMPS],
     ],
     finalPose: { ...NARROW_FINISH, leftFoot: { ...HEEL_DIG, x: 0.36 }, ...poseBothArms(HIGH_V) },

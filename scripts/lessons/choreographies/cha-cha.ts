@@ -1,4 +1,4 @@
-import { CROWN, SIDE } from '../moves/arm-poses';
+import { HIGH_CURVE, SIDE } from '../moves/arm-poses';
 import { HANDS_ON_HIPS } from '../moves/basic-arms';
 import { SWAY_COUNT_IN } from '../moves/count-ins';
 import {
@@ -21,7 +21,7 @@ export const CHA_CHA_LESSON = defineChoreography({
     genre: 'Cha-cha',
     tempoBpm: 116,
     musicStyle: 'latin',
-    bounceDepth: 0.006,
+    bounceDepthM: 0.006,
     posterBeat: 21.1,
     countIn: SWAY_COUNT_IN,
     phrases: [
@@ -32,5 +32,5 @@ export const CHA_CHA_LESSON = defineChoreography({
         [CHA_CHA_BASIC, mirrorMove(HAIR_COMBS)],
         [NEW_YORKER, NEW_YORKER_ARMS],
     ],
-    finalPose: { ...NARROW_FINISH, transitionBeats: 0.75, leftArm: SIDE, rightArm: CROWN },
+    finalPose: { ...NARROW_FINISH, transitionBeats: 0.75, leftArm: SIDE, rightArm: HIGH_CURVE },
 });

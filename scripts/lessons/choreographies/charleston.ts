@@ -7,7 +7,7 @@ import {
     CHARLESTON_KICK,
     HEEL_FLICKS,
     HEEL_REACHES,
-    WIPER_HANDS,
+    FOREARM_SWAYS,
 } from '../moves/charleston';
 import { SWAY_COUNT_IN } from '../moves/count-ins';
 import { NARROW_FINISH, NARROW_X } from '../moves/stances';
@@ -20,16 +20,16 @@ export const CHARLESTON_LESSON = defineChoreography({
     genre: 'Swing',
     tempoBpm: 120,
     musicStyle: 'swing',
-    bounceDepth: 0.024,
+    bounceDepthM: 0.024,
     posterBeat: 21.05,
     countIn: SWAY_COUNT_IN,
     phrases: [
         [CHARLESTON_BASIC, CHARLESTON_ARMS],
-        [CHARLESTON_BASIC, WIPER_HANDS],
+        [CHARLESTON_BASIC, FOREARM_SWAYS],
         [HEEL_FLICKS, HEEL_REACHES],
         [CHARLESTON_KICK, CHARLESTON_ARMS],
         [BEES_KNEES],
-        [HEEL_FLICKS, WIPER_HANDS],
+        [HEEL_FLICKS, FOREARM_SWAYS],
     ],
     finalPose: { ...NARROW_FINISH, rightFoot: { x: -NARROW_X }, ...poseBothArms(JAZZ_HAND) },
 });

@@ -13,7 +13,7 @@ export const CHEER_ROUTINE_LESSON = defineChoreography({
     genre: 'Cheer',
     tempoBpm: 128,
     musicStyle: 'house',
-    bounceDepth: 0.014,
+    bounceDepthM: 0.014,
     posterBeat: 29.1,
     countIn: SWAY_COUNT_IN,
     phrases: [

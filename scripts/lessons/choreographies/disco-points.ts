@@ -13,7 +13,7 @@ export const DISCO_POINTS_LESSON = defineChoreography({
     genre: 'Disco',
     tempoBpm: 112,
     musicStyle: 'disco',
-    bounceDepth: 0.024,
+    bounceDepthM: 0.024,
     posterBeat: 6.1,
     countIn: SWAY_COUNT_IN,
     phrases: [

@@ -19,7 +19,7 @@ export const GRAPEVINE_LESSON = defineChoreography({
     genre: 'Line dance',
     tempoBpm: 108,
     musicStyle: 'pop',
-    bounceDepth: 0.02,
+    bounceDepthM: 0.02,
     posterBeat: 21,
     countIn: SWAY_COUNT_IN,
     phrases: [

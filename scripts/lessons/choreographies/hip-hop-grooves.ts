@@ -20,7 +20,7 @@ export const HIP_HOP_GROOVES_LESSON = defineChoreography({
     genre: 'Hip-hop',
     tempoBpm: 92,
     musicStyle: 'hipHop',
-    bounceDepth: 0.03,
+    bounceDepthM: 0.03,
     posterBeat: 37,
     countIn: SWAY_COUNT_IN,
     phrases: [

@@ -21,7 +21,7 @@ export const JAZZ_SQUARE_LESSON = defineChoreography({
     genre: 'Jazz',
     tempoBpm: 116,
     musicStyle: 'swing',
-    bounceDepth: 0.014,
+    bounceDepthM: 0.014,
     posterBeat: 21.1,
     countIn: SWAY_COUNT_IN,
     phrases: [

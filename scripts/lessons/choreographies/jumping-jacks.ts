@@ -13,7 +13,7 @@ export const JUMPING_JACKS_LESSON = defineChoreography({
     genre: 'Cardio',
     tempoBpm: 116,
     musicStyle: 'house',
-    bounceDepth: 0.008,
+    bounceDepthM: 0.008,
     posterBeat: 38.05,
     countIn: SWAY_COUNT_IN,
     phrases: [

@@ -23,7 +23,7 @@ export const K_POP_COMBO_LESSON = defineChoreography({
     genre: 'K-pop',
     tempoBpm: 122,
     musicStyle: 'pop',
-    bounceDepth: 0.018,
+    bounceDepthM: 0.018,
     posterBeat: 33.1,
     countIn: SWAY_COUNT_IN,
     phrases: [

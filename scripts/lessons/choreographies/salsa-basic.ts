@@ -19,7 +19,7 @@ export const SALSA_BASIC_LESSON = defineChoreography({
     genre: 'Salsa',
     tempoBpm: 148,
     musicStyle: 'latin',
-    bounceDepth: 0.006,
+    bounceDepthM: 0.006,
     posterBeat: 53.3,
     countIn: SWAY_COUNT_IN,
     phrases: [

@@ -12,7 +12,7 @@ export const SIDE_STRETCH_LESSON = defineChoreography({
     genre: 'Stretch',
     tempoBpm: 80,
     musicStyle: 'ambient',
-    bounceDepth: 0,
+    bounceDepthM: 0,
     posterBeat: 17,
     countIn: STANDING_COUNT_IN,
     phrases: [

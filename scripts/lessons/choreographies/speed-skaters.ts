@@ -21,7 +21,7 @@ export const SPEED_SKATERS_LESSON = defineChoreography({
     genre: 'Agility',
     tempoBpm: 100,
     musicStyle: 'funk',
-    bounceDepth: 0,
+    bounceDepthM: 0,
     posterBeat: 37,
     countIn: LUNGE_COUNT_IN,
     phrases: [

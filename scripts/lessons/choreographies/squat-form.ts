@@ -1,5 +1,5 @@
 import { poseBothArms } from '../moves/arm-move';
-import { GOALPOST } from '../moves/arm-poses';
+import { FOREARM_UP } from '../moves/arm-poses';
 import { STANDING_COUNT_IN } from '../moves/count-ins';
 import { BODYWEIGHT_SQUAT, OVERHEAD_SQUAT, PRISONER_SQUAT, SQUAT_SET_UP } from '../moves/squats';
 import { defineChoreography } from '../rig/choreography';
@@ -11,9 +11,9 @@ export const SQUAT_FORM_LESSON = defineChoreography({
     genre: 'Strength',
     tempoBpm: 88,
     musicStyle: 'funk',
-    bounceDepth: 0,
+    bounceDepthM: 0,
     posterBeat: 14,
     countIn: STANDING_COUNT_IN,
     phrases: [[SQUAT_SET_UP], [BODYWEIGHT_SQUAT], [PRISONER_SQUAT], [OVERHEAD_SQUAT]],
-    finalPose: poseBothArms(GOALPOST),
+    finalPose: poseBothArms(FOREARM_UP),
 });

@@ -13,7 +13,7 @@ export const STEP_TOUCH_LESSON = defineChoreography({
     genre: 'Pop',
     tempoBpm: 100,
     musicStyle: 'pop',
-    bounceDepth: 0.024,
+    bounceDepthM: 0.024,
     posterBeat: 29,
     countIn: SWAY_COUNT_IN,
     phrases: [

@@ -12,7 +12,7 @@ export const TREE_POSE_LESSON = defineChoreography({
     genre: 'Yoga',
     tempoBpm: 75,
     musicStyle: 'ambient',
-    bounceDepth: 0,
+    bounceDepthM: 0,
     posterBeat: 19.5,
     countIn: STANDING_COUNT_IN,
     phrases: [

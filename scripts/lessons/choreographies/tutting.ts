@@ -22,7 +22,7 @@ export const TUTTING_LESSON = defineChoreography({
     genre: 'Tutting',
     tempoBpm: 108,
     musicStyle: 'funk',
-    bounceDepth: 0.008,
+    bounceDepthM: 0.008,
     posterBeat: 12.2,
     countIn: SWAY_COUNT_IN,
     phrases: [

@@ -20,7 +20,7 @@ export const V_STEP_LESSON = defineChoreography({
     genre: 'Aerobics',
     tempoBpm: 116,
     musicStyle: 'house',
-    bounceDepth: 0.02,
+    bounceDepthM: 0.02,
     posterBeat: 21.1,
     countIn: SWAY_COUNT_IN,
     phrases: [

@@ -19,7 +19,7 @@ export const WAACKING_ARMS_LESSON = defineChoreography({
     genre: 'Waacking',
     tempoBpm: 118,
     musicStyle: 'disco',
-    bounceDepth: 0.018,
+    bounceDepthM: 0.018,
     posterBeat: 28.1,
     countIn: SWAY_COUNT_IN,
     phrases: [

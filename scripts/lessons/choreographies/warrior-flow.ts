@@ -16,7 +16,7 @@ export const WARRIOR_FLOW_LESSON = defineChoreography({
     genre: 'Yoga',
     tempoBpm: 75,
     musicStyle: 'ambient',
-    bounceDepth: 0,
+    bounceDepthM: 0,
     posterBeat: 15,
     countIn: STRADDLE_COUNT_IN,
     phrases: [

@@ -3,7 +3,7 @@ import { MathUtils, type Vector3Tuple } from 'three';
 const { clamp } = MathUtils;
 
 /** Radius over which `mirrorField` rounds the crease at x = 0. */
-const MIRROR_SEAM_RADIUS = 0.0045;
+const MIRROR_SEAM_RADIUS_M = 0.0045;
 
 /** Approximate signed distance in metres to a surface; negative inside. */
 export type DistanceField = (x: number, y: number, z: number) => number;
@@ -39,24 +39,24 @@ export function blendFields(blendRadius: number, fields: DistanceField[]): Dista
 
 /** Reflects the +x half of `field` onto -x. */
 export function mirrorField(field: DistanceField): DistanceField {
-    return (x, y, z) => field(getLength(x, MIRROR_SEAM_RADIUS), y, z);
+    return (x, y, z) => field(getLength(x, MIRROR_SEAM_RADIUS_M), y, z);
 }
 
 export function createSphere(
-    [centreX, centreY, centreZ]: Vector3Tuple,
+    [centerX, centerY, centerZ]: Vector3Tuple,
     radius: number,
 ): DistanceField {
-    return (x, y, z) => getLength(x - centreX, y - centreY, z - centreZ) - radius;
+    return (x, y, z) => getLength(x - centerX, y - centerY, z - centerZ) - radius;
 }
 
 export function createEllipsoid(
-    [centreX, centreY, centreZ]: Vector3Tuple,
+    [centerX, centerY, centerZ]: Vector3Tuple,
     [radiusX, radiusY, radiusZ]: Vector3Tuple,
 ): DistanceField {
     return (x, y, z) => {
-        const unitX = (x - centreX) / radiusX;
-        const unitY = (y - centreY) / radiusY;
-        const unitZ = (z - centreZ) / radiusZ;
+        const unitX = (x - centerX) / radiusX;
+        const unitY = (y - centerY) / radiusY;
+        const unitZ = (z - centerZ) / radiusZ;
         const unitLength = getLength(unitX, unitY, unitZ);
         const gradientLength = getLength(unitX / radiusX, unitY / radiusY, unitZ / radiusZ);
 
@@ -91,17 +91,17 @@ export function createCapsule(
 
 /** A ring around the unit vector given as the second argument. */
 export function createTorus(
-    [centreX, centreY, centreZ]: Vector3Tuple,
+    [centerX, centerY, centerZ]: Vector3Tuple,
     [axisX, axisY, axisZ]: Vector3Tuple,
     ringRadius: number,
     tubeRadius: number,
 ): DistanceField {
     return (x, y, z) => {
-        const height = (x - centreX) * axisX + (y - centreY) * axisY + (z - centreZ) * axisZ;
+        const height = (x - centerX) * axisX + (y - centerY) * axisY + (z - centerZ) * axisZ;
         const axisDistance = getLength(
-            x - centreX - axisX * height,
-            y - centreY - axisY * height,
-            z - centreZ - axisZ * height,
+            x - centerX - axisX * height,
+            y - centerY - axisY * height,
+            z - centerZ - axisZ * height,
         );
 
         return getLength(axisDistance - ringRadius, height) - tubeRadius;

@@ -1,4 +1,4 @@
-import type { Mesh } from './surface-nets';
+import type { Mesh } from './mesh';
 
 /** Vertices with a lower strength are left out of a smoothing region. */
 const MIN_STRENGTH = 0.02;

@@ -1,5 +1,5 @@
 import { createSmoothingRegion, smoothAttribute } from './laplacian-smoothing';
-import type { Mesh } from './surface-nets';
+import type { Mesh } from './mesh';
 import { BONE_NAMES, type BoneName } from '../rig/skeleton';
 
 const SMOOTHING_PASS_COUNT = 14;

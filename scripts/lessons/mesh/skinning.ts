@@ -1,7 +1,7 @@
 import { Quaternion, Vector3, Vector4 } from 'three';
 
+import { type Mesh, writeVector } from './mesh';
 import type { BoneInfluence } from './skin-weights';
-import type { Mesh } from './surface-nets';
 import { BIND_POSITIONS } from '../rig/bind-pose';
 import { BONE_NAMES, type SkeletonPose } from '../rig/skeleton';
 
@@ -49,13 +49,6 @@ function blendTransforms(
     blend.real.normalize();
 }
 
-/** `Vector3.toArray` takes a slow path on typed arrays once it has also filled plain ones. */
-function writeVector(values: Float32Array, offset: number, { x, y, z }: Vector3): void {
-    values[offset] = x;
-    values[offset + 1] = y;
-    values[offset + 2] = z;
-}
-
 /** Writes the posed positions and normals of `bindMesh` into `posedMesh`. */
 export function skinMesh(
     bindMesh: Mesh,
@@ -72,6 +65,7 @@ export function skinMesh(
         const offset = vertexIndex * 3;
 
         blendTransforms(influences, boneTransforms, blend);
+        // The vector part of dual * conjugate(real).
         halfTranslation.set(
             real.w * dual.x - dual.w * real.x + real.y * dual.z - real.z * dual.y,
             real.w * dual.y - dual.w * real.y + real.z * dual.x - real.x * dual.z,

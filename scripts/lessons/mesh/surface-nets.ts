@@ -1,18 +1,11 @@
 import { MathUtils, Vector3, type Vector3Tuple } from 'three';
 
 import type { DistanceField } from './distance-fields';
+import type { Mesh } from './mesh';
 
 const PROJECTION_STEP_COUNT = 4;
 /** Half the interval of the central differences, in cells. */
 const GRADIENT_STEP_CELLS = 0.35;
-
-export interface Mesh {
-    /** x, y and z of each vertex. */
-    positions: Float32Array;
-    normals: Float32Array;
-    /** Three vertex indices per triangle, anticlockwise seen from outside. */
-    indices: Int32Array;
-}
 
 /** A box that contains the whole surface, divided into cubic cells. */
 export interface Grid {
@@ -51,6 +44,7 @@ export function extractSurface(field: DistanceField, { min, max, cellSize }: Gri
     const [countX, countY, countZ] = min.map(
         (start, axis) => Math.ceil((max[axis] - start) / cellSize) + 1,
     );
+    // Difference in cell index between neighbours along x, y and z.
     const strides = [1, countX, countX * countY];
     const positions: number[] = [];
     const normals: number[] = [];
@@ -63,7 +57,7 @@ export function extractSurface(field: DistanceField, { min, max, cellSize }: Gri
         min[2] + cellSize * Math.floor(cellIndex / strides[2]),
     ];
 
-    const getVertexIndex = (cellIndex: number): number => {
+    const getOrAddVertex = (cellIndex: number): number => {
         let vertexIndex = vertexIndicesByCell.get(cellIndex);
 
         if (vertexIndex === undefined) {
@@ -86,11 +80,12 @@ export function extractSurface(field: DistanceField, { min, max, cellSize }: Gri
     strides.forEach((stride, axis) => {
         const firstStride = strides[(axis + 1) % 3];
         const secondStride = strides[(axis + 2) % 3];
+        // The four cells that share a cell's edge along this axis, in winding order.
         const quadOffsets = [0, firstStride, firstStride + secondStride, secondStride];
 
         for (let cellIndex = 0; cellIndex + stride < insideFlags.length; cellIndex++) {
             if (insideFlags[cellIndex] !== insideFlags[cellIndex + stride]) {
-                const quad = quadOffsets.map((offset) => getVertexIndex(cellIndex - offset));
+                const quad = quadOffsets.map((offset) => getOrAddVertex(cellIndex - offset));
                 const [first, second, third, fourth] = insideFlags[cellIndex]
                     ? quad
                     : quad.reverse();

@@ -20,10 +20,10 @@ export const OPEN = createArmPose([44, 10], [104, 44], { hand: [116, 44], palmDe
 export const AT_SHOULDER = createArmPose([28, 14], [172, 36], { palmDeg: 40 });
 export const JAZZ_HAND = createArmPose([42, 8], [138, 24], { palmDeg: 55 });
 export const BROKEN_T = createArmPose([86, 18], [-92, 30], { palmDeg: 55 });
-export const SCARECROW = createArmPose([86, 4], [4, 14], { palmDeg: 90 });
-export const GOALPOST = createArmPose([88, 8], [176, 10], { palmDeg: 86 });
+export const FOREARM_DOWN = createArmPose([86, 4], [4, 14], { palmDeg: 90 });
+export const FOREARM_UP = createArmPose([88, 8], [176, 10], { palmDeg: 86 });
 export const BESIDE_HEAD = createArmPose([118, 12], [-122, 4], { hand: [-150, 0], palmDeg: 45 });
-export const CROWN = createArmPose([150, 10], [-154, 10], { hand: [-150, 8], palmDeg: 65 });
+export const HIGH_CURVE = createArmPose([150, 10], [-154, 10], { hand: [-150, 8], palmDeg: 65 });
 
 // Hands in contact.
 export const CLAP = createContactPose({

@@ -2,8 +2,8 @@ import { createArmMove } from './arm-move';
 import {
     AT_SHOULDER,
     CLAP,
-    CROWN,
-    GOALPOST,
+    HIGH_CURVE,
+    FOREARM_UP,
     HIGH_V,
     LOW_OPEN,
     ON_HIP,
@@ -13,7 +13,7 @@ import {
     PUMP_BACK,
     PUMP_FRONT,
     RELAXED,
-    SCARECROW,
+    FOREARM_DOWN,
     SWING_IN,
     SWING_OUT,
 } from './arm-poses';
@@ -33,7 +33,7 @@ export const PULL_DOWNS = createArmMove([OVERHEAD, AT_SHOULDER]);
 
 export const DIAGONAL_REACHES = alternateSides(createArmMove([AT_SHOULDER, [HIGH_V, ON_HIP]]));
 
-export const OVERHEAD_WAVES = alternateSides(createArmMove([GOALPOST, [HIGH_V, CROWN]]));
+export const OVERHEAD_WAVES = alternateSides(createArmMove([FOREARM_UP, [HIGH_V, HIGH_CURVE]]));
 
 /** Each arm follows its foot through `V_STEP`. */
 export const V_REACHES = createArmMove([[HIGH_V, ON_HIP], HIGH_V, [ON_HIP, HIGH_V], ON_HIP]);
@@ -42,6 +42,6 @@ export const V_REACHES_AND_CLAP = createArmMove([[HIGH_V, AT_SHOULDER], HIGH_V, 
 
 export const CLAP_ON_FOUR = createArmMove([LOW_OPEN, SWING_OUT, AT_SHOULDER, CLAP]);
 
-export const ELBOW_LIFTS_AND_CLAP = createArmMove([SCARECROW, RELAXED, SCARECROW, CLAP]);
+export const ELBOW_LIFTS_AND_CLAP = createArmMove([FOREARM_DOWN, RELAXED, FOREARM_DOWN, CLAP]);
 
-export const CIRCLE_TO_OVERHEAD_CLAP = createArmMove([LOW_OPEN, OPEN, GOALPOST, OVERHEAD_CLAP]);
+export const CIRCLE_TO_OVERHEAD_CLAP = createArmMove([LOW_OPEN, OPEN, FOREARM_UP, OVERHEAD_CLAP]);

@@ -6,8 +6,8 @@ import { alternateSides, type Move } from '../rig/move';
 
 const RAISED_LOW = createArmPose([104, 10], [158, 10], { palmDeg: 70 });
 const RAISED_HIGH = createArmPose([128, 8], [156, 8], { palmDeg: 20 });
-const WING_LOW = createArmPose([62, 8], [112, 24], { hand: [150, 14], palmDeg: 70 });
-const WING_HIGH = createArmPose([82, 8], [122, 22], { hand: [160, 14], palmDeg: 70 });
+const BENT_SIDE_LOW = createArmPose([62, 8], [112, 24], { hand: [150, 14], palmDeg: 70 });
+const BENT_SIDE_HIGH = createArmPose([82, 8], [122, 22], { hand: [160, 14], palmDeg: 70 });
 
 /** Pumps the shoulders: the arms drop into the low pair on each count and rise between counts. */
 function createShoulderPumps(lowPair: ArmPair, highPair: ArmPair): Move {
@@ -19,15 +19,15 @@ function createShoulderPumps(lowPair: ArmPair, highPair: ArmPair): Move {
 
 export const RAISED_PUMPS = createShoulderPumps(RAISED_LOW, RAISED_HIGH);
 
-export const WING_PUMPS = createShoulderPumps(WING_LOW, WING_HIGH);
+export const SIDE_PUMPS = createShoulderPumps(BENT_SIDE_LOW, BENT_SIDE_HIGH);
 
 export const HAND_AT_EAR_PUMPS = alternateSides(
     createShoulderPumps([BESIDE_HEAD, RAISED_LOW], [BESIDE_HEAD, HIGH_V]),
 );
 
-export const SWEEP_AND_REACH = alternateSides(createArmMove([CLAP, [HIGH_V, WING_LOW]]));
+export const SWEEP_AND_REACH = alternateSides(createArmMove([CLAP, [HIGH_V, BENT_SIDE_LOW]]));
 
-export const LOW_AND_HIGH_CLAPS = createArmMove([SWING_OUT, CLAP, WING_HIGH, OVERHEAD_CLAP]);
+export const LOW_AND_HIGH_CLAPS = createArmMove([SWING_OUT, CLAP, BENT_SIDE_HIGH, OVERHEAD_CLAP]);
 
 /** A high, turned-out knee over a hop on the standing foot. */
 export const DHAMAAL = alternateSides({

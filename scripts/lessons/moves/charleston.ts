@@ -5,10 +5,10 @@ import { createArmPose } from '../rig/arm-pose';
 import type { FootPose } from '../rig/body-pose';
 import { alternateSides, type FootPlacement, type Move, setTransitionBeats } from '../rig/move';
 
-const FLAPPER_LOW = createArmPose([30, -18], [32, -6], { hand: [90, 0], palmDeg: 60 });
-const FLAPPER_HIGH = createArmPose([52, 22], [168, 20], { hand: [130, 16], palmDeg: 60 });
-const WIPER_OUT = createArmPose([52, 12], [128, 16], { palmDeg: 45 });
-const WIPER_IN = createArmPose([34, 28], [-148, 26], { palmDeg: 110 });
+const BENT_WRIST_LOW = createArmPose([30, -18], [32, -6], { hand: [90, 0], palmDeg: 60 });
+const BENT_WRIST_HIGH = createArmPose([52, 22], [168, 20], { hand: [130, 16], palmDeg: 60 });
+const FOREARM_OUT = createArmPose([52, 12], [128, 16], { palmDeg: 45 });
+const FOREARM_IN = createArmPose([34, 28], [-148, 26], { palmDeg: 110 });
 const ON_OWN_KNEE = createArmPose([26, 44], [16, 54], { palmDeg: 80 });
 const CROSSED_UNDER = createArmPose([-14, 50], [-52, 50], { palmDeg: 70 });
 const CROSSED_OVER = createArmPose([-20, 62], [-66, 56], { palmDeg: 70 });
@@ -129,10 +129,10 @@ export const BEES_KNEES: Move = {
 
 /** Each arm swings against the opposite leg. */
 export const CHARLESTON_ARMS = alternateSides(
-    createArmMove([LOW_OPEN, [FLAPPER_HIGH, FLAPPER_LOW]]),
+    createArmMove([LOW_OPEN, [BENT_WRIST_HIGH, BENT_WRIST_LOW]]),
 );
 
-export const WIPER_HANDS = alternateSides(createArmMove([[WIPER_OUT, WIPER_IN]]));
+export const FOREARM_SWAYS = alternateSides(createArmMove([[FOREARM_OUT, FOREARM_IN]]));
 
 /** One hand reaches for the flicked heel while the other flies up. */
-export const HEEL_REACHES = alternateSides(createArmMove([JAZZ_HAND, [HIGH_V, FLAPPER_LOW]]));
+export const HEEL_REACHES = alternateSides(createArmMove([JAZZ_HAND, [HIGH_V, BENT_WRIST_LOW]]));

@@ -1,17 +1,17 @@
 import { createArmMove } from './arm-move';
-import { GOALPOST, PUMP_FRONT, RELAXED } from './arm-poses';
+import { FOREARM_UP, PUMP_FRONT, RELAXED } from './arm-poses';
 import { TOE_TOUCH, WIDE_X } from './stances';
 import { createArmPose } from '../rig/arm-pose';
 import { alternateSides } from '../rig/move';
 
 const LOOSE_GUARD = createArmPose([30, 10], [-120, 42], { palmDeg: 20 });
 const ELBOW_OUT = createArmPose([62, -4], [-30, 34], { palmDeg: 50 });
-const ROOF_LOW = createArmPose([74, 14], [172, 10], { hand: [112, -10], palmDeg: -60 });
-const ROOF_HIGH = createArmPose([138, 10], [170, 8], { hand: [108, -10], palmDeg: -60 });
-const STIR_OUT = createArmPose([62, 18], [10, 62], { palmDeg: 70 });
-const STIR_FRONT = createArmPose([20, 48], [-60, 58], { palmDeg: 80 });
-const STIR_ACROSS = createArmPose([8, 40], [-82, 34], { palmDeg: 80 });
-const STIR_BACK = createArmPose([54, -12], [-84, 52], { palmDeg: 80 });
+const PRESS_LOW = createArmPose([74, 14], [172, 10], { hand: [112, -10], palmDeg: -60 });
+const PRESS_HIGH = createArmPose([138, 10], [170, 8], { hand: [108, -10], palmDeg: -60 });
+const CIRCLE_OUT = createArmPose([62, 18], [10, 62], { palmDeg: 70 });
+const CIRCLE_FRONT = createArmPose([20, 48], [-60, 58], { palmDeg: 80 });
+const CIRCLE_ACROSS = createArmPose([8, 40], [-82, 34], { palmDeg: 80 });
+const CIRCLE_BACK = createArmPose([54, -12], [-84, 52], { palmDeg: 80 });
 
 /** The knees drop on every count while the shoulders rock twice to each side. */
 export const BOUNCE_AND_ROCK = alternateSides({
@@ -56,12 +56,12 @@ export const TWO_STEP = alternateSides({
 export const ELBOW_PULLS = createArmMove([ELBOW_OUT, LOOSE_GUARD]);
 
 /** The arms open on the step, then drive down as the feet close. */
-export const OPEN_AND_DROP = createArmMove([GOALPOST, RELAXED]);
+export const OPEN_AND_DROP = createArmMove([FOREARM_UP, RELAXED]);
 
 /** Both hands stir a horizontal circle in front of the chest. */
 export const CABBAGE_PATCH = createArmMove(
-    [[STIR_ACROSS, STIR_OUT], STIR_FRONT, [STIR_OUT, STIR_ACROSS], STIR_BACK],
+    [[CIRCLE_ACROSS, CIRCLE_OUT], CIRCLE_FRONT, [CIRCLE_OUT, CIRCLE_ACROSS], CIRCLE_BACK],
     { beatsPerPose: 0.5 },
 );
 
-export const RAISE_THE_ROOF = createArmMove([ROOF_LOW, ROOF_HIGH]);
+export const RAISE_THE_ROOF = createArmMove([PRESS_LOW, PRESS_HIGH]);

@@ -1,5 +1,5 @@
 import { poseBothArms } from './arm-move';
-import { BESIDE_HEAD, CLAP, GOALPOST, LOW_OPEN, ON_HIP, RELAXED } from './arm-poses';
+import { BESIDE_HEAD, CLAP, FOREARM_UP, LOW_OPEN, ON_HIP, RELAXED } from './arm-poses';
 import { OVER_RIGHT, WIDE_X } from './stances';
 import { createArmPose } from '../rig/arm-pose';
 import type { FootPose } from '../rig/body-pose';
@@ -56,5 +56,5 @@ export const PRISONER_SQUAT = createSquat({ torso: FULL_SQUAT, ...poseBothArms(B
 
 export const OVERHEAD_SQUAT = createSquat(
     { torso: FULL_SQUAT, ...poseBothArms(OVERHEAD_IN_SQUAT) },
-    poseBothArms(GOALPOST),
+    poseBothArms(FOREARM_UP),
 );

@@ -1,5 +1,5 @@
 import { poseBothArms } from './arm-move';
-import { GOALPOST, HIGH_V, LOW_OPEN, ON_HIP, OVERHEAD, SIDE, SIDE_PALM_UP } from './arm-poses';
+import { FOREARM_UP, HIGH_V, LOW_OPEN, ON_HIP, OVERHEAD, SIDE, SIDE_PALM_UP } from './arm-poses';
 import { WIDE_X } from './stances';
 import { createArmPose } from '../rig/arm-pose';
 import { alternateSides, type Move, setTransitionBeats } from '../rig/move';
@@ -78,7 +78,7 @@ export const CHEST_OPENER = setTransitionBeats(STRETCH_BEATS, {
         {
             beat: 2,
             torso: { y: -0.1, chestPitchDeg: -12, headPitchDeg: -8 },
-            ...poseBothArms(GOALPOST),
+            ...poseBothArms(FOREARM_UP),
         },
         { beat: 5, torso: { chestPitchDeg: -8, headPitchDeg: -12 }, ...poseBothArms(HIGH_V) },
     ],

@@ -1,7 +1,7 @@
 import { createArmMove } from './arm-move';
 import {
     BESIDE_HEAD,
-    CROWN,
+    HIGH_CURVE,
     HIGH_V,
     LOW_OPEN,
     LOW_V,
@@ -33,11 +33,11 @@ export const SINGLE_WAACKS = alternateSides(
 );
 
 export const DOUBLE_WAACKS = concatMoves(
-    createArmMove([WHIP_IN, WHIP_UP, CROWN, WHIP_UP, WHIP_IN, WHIP_DOWN, WHIP_OUT], {
+    createArmMove([WHIP_IN, WHIP_UP, HIGH_CURVE, WHIP_UP, WHIP_IN, WHIP_DOWN, WHIP_OUT], {
         ...HALF_BEAT_TIMING,
         beatCount: 4,
     }),
-    createArmMove([WHIP_IN, WHIP_UP, CROWN, WHIP_UP, WHIP_IN, WHIP_UP, HIGH_V], {
+    createArmMove([WHIP_IN, WHIP_UP, HIGH_CURVE, WHIP_UP, WHIP_IN, WHIP_UP, HIGH_V], {
         ...HALF_BEAT_TIMING,
         beatCount: 4,
     }),

@@ -1,6 +1,6 @@
 import { poseBothArms } from './arm-move';
 import {
-    GOALPOST,
+    FOREARM_UP,
     HIGH_V,
     OVERHEAD_CLAP,
     PRAYER,
@@ -38,13 +38,13 @@ export const UPWARD_SALUTE = setTransitionBeats(FLOW_BEATS, {
 });
 
 const ON_STANDING_LEG: Posture = { x: -0.075, hipRollDeg: 4, hipYawDeg: 8 };
-const KICKSTAND: FootPlacement = { x: NARROW_X, heelDeg: 55, turnoutDeg: 60 };
+const TURNED_OUT_ON_BALL: FootPlacement = { x: NARROW_X, heelDeg: 55, turnoutDeg: 60 };
 
 /** The left foot turns out on its ball, then rises to the inside of the right thigh. */
 export const TREE_ENTRY = setTransitionBeats(FLOW_BEATS, {
     beatCount: 8,
     keyframes: [
-        { beat: 1, transitionBeats: 1.5, leftFoot: KICKSTAND, torso: ON_STANDING_LEG },
+        { beat: 1, transitionBeats: 1.5, leftFoot: TURNED_OUT_ON_BALL, torso: ON_STANDING_LEG },
         { beat: 3.5, leftFoot: { x: -0.01, z: -0.06, lift: 0.44, heelDeg: 88, turnoutDeg: 68 } },
         { beat: 4.5, ...poseBothArms(PRAYER) },
         { beat: 5.75, ...poseBothArms(PRAYER_AT_FACE) },
@@ -67,7 +67,7 @@ export const TREE_EXIT = setTransitionBeats(FLOW_BEATS, {
             ...poseBothArms(HIGH_V),
         },
         { beat: 3.5, ...poseBothArms(HIGH_V) },
-        { beat: 6, leftFoot: KICKSTAND, ...poseBothArms(PRAYER) },
+        { beat: 6, leftFoot: TURNED_OUT_ON_BALL, ...poseBothArms(PRAYER) },
         { beat: 7.25, transitionBeats: 1.25, leftFoot: { x: NARROW_X }, torso: {} },
     ],
 });
@@ -87,7 +87,7 @@ export const STAR_AND_GODDESS = setTransitionBeats(2, {
     beatCount: 8,
     keyframes: [
         { beat: 2, ...poseBothArms(HIGH_V) },
-        { beat: 6, torso: { y: -0.29, z: -0.02 }, ...poseBothArms(GOALPOST) },
+        { beat: 6, torso: { y: -0.29, z: -0.02 }, ...poseBothArms(FOREARM_UP) },
     ],
 });
 
@@ -123,7 +123,7 @@ export const WARRIOR_AND_REVERSE = setTransitionBeats(2, {
 export const SIDE_ANGLE_AND_STAR = setTransitionBeats(FLOW_BEATS, {
     beatCount: 8,
     keyframes: [
-        { beat: 1.2, transitionBeats: 1.2, leftArm: GOALPOST, rightArm: SIDE },
+        { beat: 1.2, transitionBeats: 1.2, leftArm: FOREARM_UP, rightArm: SIDE },
         {
             beat: 2.4,
             torso: {

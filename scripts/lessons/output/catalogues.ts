@@ -1,17 +1,13 @@
-import { existsSync, writeFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { format, resolveConfig } from 'prettier';
 
 import { type AssetPaths, getLessonPaths, getSamplePaths, PROJECT_DIRECTORY } from './asset-paths';
+import { writeFormattedFile } from './formatted-file';
 
 // Metro bundles an asset only for a `require` with a literal path, so the catalogues are code.
 
 const LESSON_CATALOGUE_PATH = path.join(PROJECT_DIRECTORY, 'src/lessons/catalogue.ts');
 const SAMPLE_CATALOGUE_PATH = path.join(PROJECT_DIRECTORY, 'dev/samples/catalogue.ts');
-
-export async function writeFormattedFile(filepath: string, source: string): Promise<void> {
-    writeFileSync(filepath, await format(source, { ...(await resolveConfig(filepath)), filepath }));
-}
 
 function isRendered({ metadata }: AssetPaths): boolean {
     return existsSync(metadata);

@@ -12,12 +12,12 @@ const JPEG_QUALITY = 86;
 /** Moves the figure to the centre of the backdrop and opens its eyes. */
 function createPosterPose(pose: SkeletonPose): SkeletonPose {
     const bones = { ...pose.bones };
-    const centreX = bones.chest.position.x;
+    const centerX = bones.chest.position.x;
 
     for (const boneName of BONE_NAMES) {
         const { position, rotation } = bones[boneName];
 
-        bones[boneName] = { position: position.clone().setX(position.x - centreX), rotation };
+        bones[boneName] = { position: position.clone().setX(position.x - centerX), rotation };
     }
 
     return { bones, isBlinking: false };

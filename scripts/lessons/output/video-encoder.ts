@@ -10,8 +10,8 @@ import { SAMPLE_RATE_HZ } from '../audio/instruments';
 
 /** One second of a lesson. A seek decodes at most this many frames, so loops restart at once. */
 const KEYFRAME_INTERVAL_FRAMES = 30;
-const AUDIO_DESCRIPTOR = 3;
-const AUDIO_OPTIONS = `-f f32le -ar ${SAMPLE_RATE_HZ} -ac 1 -i pipe:${AUDIO_DESCRIPTOR} -c:a aac -b:a 56k`;
+const AUDIO_FILE_DESCRIPTOR = 3;
+const AUDIO_OPTIONS = `-f f32le -ar ${SAMPLE_RATE_HZ} -ac 1 -i pipe:${AUDIO_FILE_DESCRIPTOR} -c:a aac -b:a 56k`;
 
 export interface VideoFormat {
     width: number;
@@ -54,7 +54,7 @@ export async function encodeVideo(source: VideoSource, outputPath: string): Prom
     const [[exitCode]] = await Promise.all([
         once(ffmpeg, 'exit'),
         pipeline(generateFrames(source), ffmpeg.stdin as Writable),
-        pipeline(audioChunks, ffmpeg.stdio[AUDIO_DESCRIPTOR] as Writable),
+        pipeline(audioChunks, ffmpeg.stdio[AUDIO_FILE_DESCRIPTOR] as Writable),
     ]);
 
     if (exitCode !== 0) {

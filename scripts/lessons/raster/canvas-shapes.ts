@@ -13,10 +13,10 @@ export function fillPath(context: SKRSContext2D, pathData: string, fillStyle: Fi
 export function strokePath(
     context: SKRSContext2D,
     pathData: string,
-    colour: string,
+    color: string,
     lineWidth: number,
 ): void {
-    context.strokeStyle = colour;
+    context.strokeStyle = color;
     context.lineWidth = lineWidth;
     context.lineCap = 'round';
     context.lineJoin = 'round';
@@ -51,18 +51,18 @@ export function fillCircle(
     fillPath(context, getEllipsePath(x, y, radius), fillStyle);
 }
 
-/** Fills a circle that fades out from `colour`, which is `#rrggbb` or `#rrggbbaa`. */
+/** Fills a circle that fades out from `color`, which is `#rrggbb` or `#rrggbbaa`. */
 export function fillGlow(
     context: SKRSContext2D,
     x: number,
     y: number,
     radius: number,
-    colour: string,
+    color: string,
 ): void {
     const gradient = context.createRadialGradient(x, y, 0, x, y, radius);
 
-    gradient.addColorStop(0, colour);
-    gradient.addColorStop(1, `${colour.slice(0, 7)}00`);
+    gradient.addColorStop(0, color);
+    gradient.addColorStop(1, `${color.slice(0, 7)}00`);
     fillCircle(context, x, y, radius, gradient);
 }
 
@@ -70,11 +70,11 @@ export function createVerticalGradient(
     context: SKRSContext2D,
     topY: number,
     bottomY: number,
-    colours: readonly string[],
+    colors: readonly string[],
 ): FillStyle {
     const gradient = context.createLinearGradient(0, topY, 0, bottomY);
 
-    colours.forEach((colour, index) => gradient.addColorStop(index / (colours.length - 1), colour));
+    colors.forEach((color, index) => gradient.addColorStop(index / (colors.length - 1), color));
 
     return gradient;
 }

@@ -2,7 +2,7 @@ import type { Camera } from 'three';
 
 import { computeVertexLighting, KEY_LIGHT_DIRECTION } from './lighting';
 import { createVisibilityBuffer, getViewProjection, rasteriseMeshes } from './rasteriser';
-import { shadeSamples, SUPERSAMPLING } from './shading';
+import { shadeSamples, SUPERSAMPLING_FACTOR } from './shading';
 import { createShadowMap } from './shadow-map';
 import { type Character, poseCharacter } from '../character/character';
 import type { SkeletonPose } from '../rig/skeleton';
@@ -20,7 +20,10 @@ export function createCharacterRenderer(
     camera: Camera,
     { width, height }: FrameSize,
 ): CharacterRenderer {
-    const buffer = createVisibilityBuffer(width * SUPERSAMPLING, height * SUPERSAMPLING);
+    const buffer = createVisibilityBuffer(
+        width * SUPERSAMPLING_FACTOR,
+        height * SUPERSAMPLING_FACTOR,
+    );
     const shadowMap = createShadowMap(KEY_LIGHT_DIRECTION);
     const meshes = character.map(({ posedMesh }) => posedMesh);
 

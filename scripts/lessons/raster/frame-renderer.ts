@@ -10,7 +10,7 @@ import type { Character } from '../character/character';
 import type { SkeletonPose } from '../rig/skeleton';
 
 export interface Scene {
-    backdrop: Backdrop;
+    drawBackdrop: Backdrop;
     character: Character;
 }
 
@@ -21,7 +21,7 @@ type FrameRenderer = (
 ) => Uint8ClampedArray;
 
 export function createFrameRenderer(
-    { backdrop, character }: Scene,
+    { drawBackdrop, character }: Scene,
     camera: PerspectiveCamera,
     { width, height }: FrameSize,
 ): FrameRenderer {
@@ -29,7 +29,7 @@ export function createFrameRenderer(
     const context = createCanvas(width, height).getContext('2d');
 
     setCanvasOrigin(context, camera, new Vector3(0, 0, WALL_Z));
-    backdrop(context);
+    drawBackdrop(context);
 
     const backdropImage = context.getImageData(0, 0, width, height);
 

@@ -1,14 +1,14 @@
 import { Box2, type PerspectiveCamera, Vector2, Vector3 } from 'three';
 
 import { createCamera, projectToFrame } from '../rig/camera';
-import { BONE_NAMES, type BoneName, HAND_LENGTH, type SkeletonPose } from '../rig/skeleton';
+import { BONE_NAMES, type BoneName, HAND_LENGTH_M, type SkeletonPose } from '../rig/skeleton';
 
 /** How far, in metres, the body and hair can extend from a joint. */
-const DEFAULT_BONE_REACH = 0.07;
-const BONE_REACHES: Partial<Record<BoneName, number>> = {
+const DEFAULT_BONE_REACH_M = 0.07;
+const BONE_REACHES_M: Partial<Record<BoneName, number>> = {
     head: 0.3,
-    leftHand: HAND_LENGTH,
-    rightHand: HAND_LENGTH,
+    leftHand: HAND_LENGTH_M,
+    rightHand: HAND_LENGTH_M,
 };
 const MAX_WIDTH_FRACTION = 0.94;
 
@@ -17,7 +17,7 @@ function computeFrameBounds(poses: SkeletonPose[], camera: PerspectiveCamera): B
 
     for (const { bones } of poses) {
         for (const boneName of BONE_NAMES) {
-            const reach = BONE_REACHES[boneName] ?? DEFAULT_BONE_REACH;
+            const reach = BONE_REACHES_M[boneName] ?? DEFAULT_BONE_REACH_M;
 
             for (const offset of [-reach, reach]) {
                 const corner = new Vector3(offset, offset, 0).add(bones[boneName].position);

@@ -1,8 +1,8 @@
 import { MathUtils, Vector3 } from 'three';
 
-import type { Colour } from './colour';
+import type { Color } from './color';
 import type { ShadowMap } from './shadow-map';
-import type { Mesh } from '../mesh/surface-nets';
+import type { Mesh } from '../mesh/mesh';
 
 const { lerp, smoothstep } = MathUtils;
 
@@ -16,7 +16,7 @@ const DEFAULT_SHADOW_OPACITY = 0.75;
 
 export interface Material {
     /** Returns the unlit colour at a bind-pose position. */
-    getColour: (position: Vector3, isBlinking: boolean) => Colour;
+    getColor: (position: Vector3, isBlinking: boolean) => Color;
     /** Brightness of the highlight, from 0 to 1. */
     gloss?: number;
     /** Fraction of the key light that a cast shadow removes. */

@@ -1,7 +1,7 @@
 import { Matrix4 } from 'three';
 
-import { createVisibilityBuffer, rasteriseMeshes } from './rasteriser';
-import type { Mesh } from '../mesh/surface-nets';
+import { createVisibilityBuffer, rasteriseMeshes, type VisibilityBuffer } from './rasteriser';
+import type { Mesh } from '../mesh/mesh';
 
 /** Covers the top left quarter of clip space. */
 function createSquare(depth: number, indices = [0, 1, 2, 0, 2, 3]): Mesh {
@@ -12,30 +12,30 @@ function createSquare(depth: number, indices = [0, 1, 2, 0, 2, 3]): Mesh {
     };
 }
 
-function rasterise(meshes: Mesh[], buffer = createVisibilityBuffer(4, 4)) {
+function renderMeshes(meshes: Mesh[], buffer = createVisibilityBuffer(4, 4)): VisibilityBuffer {
     rasteriseMeshes(buffer, meshes, new Matrix4());
 
     return buffer;
 }
 
 test('lists each covered sample once, including those on a shared edge', () => {
-    const { coveredSampleIndices, coveredSampleCount } = rasterise([createSquare(0)]);
+    const { coveredSampleIndices, coveredSampleCount } = renderMeshes([createSquare(0)]);
 
     expect([...coveredSampleIndices.slice(0, coveredSampleCount).sort()]).toEqual([0, 1, 4, 5]);
 });
 
 test('keeps the nearest mesh', () => {
-    expect(rasterise([createSquare(0.5), createSquare(-0.5), createSquare(0)]).meshIndices[0]).toBe(
-        1,
-    );
+    expect(
+        renderMeshes([createSquare(0.5), createSquare(-0.5), createSquare(0)]).meshIndices[0],
+    ).toBe(1);
 });
 
 test('culls back faces', () => {
-    expect(rasterise([createSquare(0, [2, 1, 0])]).coveredSampleCount).toBe(0);
+    expect(renderMeshes([createSquare(0, [2, 1, 0])]).coveredSampleCount).toBe(0);
 });
 
 test('discards the previous frame', () => {
-    const buffer = rasterise([createSquare(-0.5)]);
+    const buffer = renderMeshes([createSquare(-0.5)]);
 
-    expect(rasterise([createSquare(0.5)], buffer).depths[0]).toBe(0.5);
+    expect(renderMeshes([createSquare(0.5)], buffer).depths[0]).toBe(0.5);
 });

@@ -1,6 +1,6 @@
 import { type Camera, type Matrix4, Vector3 } from 'three';
 
-import type { Mesh } from '../mesh/surface-nets';
+import { type Mesh, writeVector } from '../mesh/mesh';
 
 /** Keeps a sample that lies on the edge between two triangles from missing both. */
 const EDGE_TOLERANCE = 1e-7;
@@ -78,6 +78,7 @@ function rasteriseTriangles(
             continue;
         }
 
+        // The triangle's bounding box within the buffer. `| 0` truncates to a 32-bit integer.
         const firstColumn = Math.ceil(Math.max(0, originX + Math.min(0, edgeBX, edgeCX))) | 0;
         const lastColumn = Math.min(width - 1, originX + Math.max(0, edgeBX, edgeCX)) | 0;
         const firstRow = Math.ceil(Math.max(0, originY + Math.min(0, edgeBY, edgeCY))) | 0;
@@ -134,10 +135,7 @@ export function rasteriseMeshes(
 
         for (let offset = 0; offset < positions.length; offset += 3) {
             point.fromArray(positions, offset);
-            projectToSamples(point, viewProjection, buffer);
-            points[offset] = point.x;
-            points[offset + 1] = point.y;
-            points[offset + 2] = point.z;
+            writeVector(points, offset, projectToSamples(point, viewProjection, buffer));
         }
 
         rasteriseTriangles(buffer, points, indices, meshIndex);

@@ -1,18 +1,20 @@
 import { Vector3 } from 'three';
 
+import { getColorChannel } from './color';
 import type { Material } from './lighting';
 import type { VisibilityBuffer } from './rasteriser';
 
 /** Samples along each side of a pixel. */
-export const SUPERSAMPLING = 2;
+export const SUPERSAMPLING_FACTOR = 2;
 
-const SAMPLE_WEIGHT = 1 / SUPERSAMPLING ** 2;
+const BYTES_PER_PIXEL = 4;
+const SAMPLE_WEIGHT = 1 / SUPERSAMPLING_FACTOR ** 2;
 /** Fraction of red, green and blue reflected without the key light. Less green makes shade violet. */
 const AMBIENT_LIGHT = [0.68, 0.58, 0.72];
 const KEY_LIGHT = [0.35, 0.43, 0.28];
 const RIM_LIGHT = [0.25, 0.18, 0.25];
 
-export interface Surface {
+interface Surface {
     indices: Int32Array;
     material: Material;
     materialPositions: Float32Array;
@@ -20,14 +22,14 @@ export interface Surface {
     lightIntensities: Float32Array;
 }
 
-/** Returns, in `target`, the value of a three-component vertex attribute at a sample. */
+/** Sets `target` to the value of a three-component vertex attribute at a sample. */
 function interpolateAttribute(
     values: Float32Array,
     indices: Int32Array,
     buffer: VisibilityBuffer,
     sampleIndex: number,
     target: Vector3,
-): Vector3 {
+): void {
     const triangleOffset = buffer.triangleOffsets[sampleIndex];
     const offsetA = indices[triangleOffset] * 3;
     const offsetB = indices[triangleOffset + 1] * 3;
@@ -45,8 +47,6 @@ function interpolateAttribute(
         weightA * values[offsetA + 2] +
         weightB * values[offsetB + 2] +
         weightC * values[offsetC + 2];
-
-    return target;
 }
 
 /** Lights each covered sample, which then replaces its share of the background in `pixels`. */
@@ -57,33 +57,27 @@ export function shadeSamples(
     isBlinking: boolean,
 ): void {
     const { width, coveredSampleIndices, coveredSampleCount, meshIndices } = buffer;
-    const pixelsPerRow = width / SUPERSAMPLING;
+    const pixelsPerRow = width / SUPERSAMPLING_FACTOR;
     const background = pixels.slice();
-    const vector = new Vector3();
+    const position = new Vector3();
+    const intensities = new Vector3();
 
     for (let index = 0; index < coveredSampleCount; index++) {
         const sampleIndex = coveredSampleIndices[index];
         const { indices, material, materialPositions, lightIntensities } =
             surfaces[meshIndices[sampleIndex]];
-        const position = interpolateAttribute(
-            materialPositions,
-            indices,
-            buffer,
-            sampleIndex,
-            vector,
-        );
-        const colour = material.getColour(position, isBlinking);
-        const {
-            x: key,
-            y: highlight,
-            z: rim,
-        } = interpolateAttribute(lightIntensities, indices, buffer, sampleIndex, vector);
-        const row = (sampleIndex / (width * SUPERSAMPLING)) | 0;
-        const column = ((sampleIndex % width) / SUPERSAMPLING) | 0;
-        const pixelOffset = 4 * (row * pixelsPerRow + column);
+
+        interpolateAttribute(materialPositions, indices, buffer, sampleIndex, position);
+        interpolateAttribute(lightIntensities, indices, buffer, sampleIndex, intensities);
+
+        const color = material.getColor(position, isBlinking);
+        const { x: key, y: highlight, z: rim } = intensities;
+        const row = Math.floor(sampleIndex / (width * SUPERSAMPLING_FACTOR));
+        const column = Math.floor((sampleIndex % width) / SUPERSAMPLING_FACTOR);
+        const pixelOffset = BYTES_PER_PIXEL * (row * pixelsPerRow + column);
 
         for (let channel = 0; channel < 3; channel++) {
-            const albedo = (colour >> (16 - 8 * channel)) & 255;
+            const albedo = getColorChannel(color, channel);
             const diffuse = albedo * (AMBIENT_LIGHT[channel] + KEY_LIGHT[channel] * key);
             const value = Math.min(255, diffuse + 255 * (highlight + RIM_LIGHT[channel] * rim));
 

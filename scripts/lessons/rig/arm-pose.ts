@@ -3,7 +3,7 @@ import { MathUtils, Vector2, Vector3, type Vector3Tuple } from 'three';
 import { BIND_POSITIONS } from './bind-pose';
 import type { ArmPose } from './body-pose';
 import { solveMiddleJoint } from './kinematics';
-import { FOREARM_LENGTH, UPPER_ARM_LENGTH } from './skeleton';
+import { FOREARM_LENGTH_M, UPPER_ARM_LENGTH_M } from './skeleton';
 
 // An arm segment's direction is stored as a swing away from straight ahead, split into an outward
 // and an upward angle. These coordinates have no wrap-around, and interpolating them carries the
@@ -27,12 +27,12 @@ interface ContactOptions extends HandOptions {
 }
 
 function convertAnglesToDirection([abductionDeg, forwardTiltDeg]: SegmentAngles): Vector3 {
-    const abduction = MathUtils.degToRad(abductionDeg);
-    const tilt = MathUtils.degToRad(forwardTiltDeg);
+    const abductionRad = MathUtils.degToRad(abductionDeg);
+    const tiltRad = MathUtils.degToRad(forwardTiltDeg);
 
-    return new Vector3(Math.sin(abduction), -Math.cos(abduction), 0)
-        .multiplyScalar(Math.cos(tilt))
-        .setZ(Math.sin(tilt));
+    return new Vector3(Math.sin(abductionRad), -Math.cos(abductionRad), 0)
+        .multiplyScalar(Math.cos(tiltRad))
+        .setZ(Math.sin(tiltRad));
 }
 
 function convertDirectionToSwing(direction: Vector3): Vector2 {
@@ -42,9 +42,9 @@ function convertDirectionToSwing(direction: Vector3): Vector2 {
 }
 
 export function convertSwingToDirection(outDeg: number, upDeg: number): Vector3 {
-    const swing = MathUtils.degToRad(Math.hypot(outDeg, upDeg));
+    const swingRad = MathUtils.degToRad(Math.hypot(outDeg, upDeg));
 
-    return new Vector3(outDeg, upDeg, 0).setLength(Math.sin(swing)).setZ(Math.cos(swing));
+    return new Vector3(outDeg, upDeg, 0).setLength(Math.sin(swingRad)).setZ(Math.cos(swingRad));
 }
 
 /** Angle of the upper arm from hanging (0) to overhead (180). */
@@ -98,8 +98,8 @@ export function createContactPose({
         root: shoulder,
         target,
         pole: new Vector3(...elbowDirection),
-        upperLength: UPPER_ARM_LENGTH,
-        lowerLength: FOREARM_LENGTH,
+        upperLength: UPPER_ARM_LENGTH_M,
+        lowerLength: FOREARM_LENGTH_M,
     });
     const upperArm = elbow.clone().sub(shoulder);
     const forearm = target.clone().sub(elbow);

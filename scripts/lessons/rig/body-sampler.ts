@@ -1,9 +1,9 @@
 import { MathUtils } from 'three';
 
+import { createBodyCurves, type PartCurves } from './body-curves';
 import { type ArmPose, blendPoses, type BodyPose, mapChannels, type TorsoPose } from './body-pose';
 import { type Choreography, FINAL_POSE_BEATS } from './choreography';
 import { sampleSpring } from './curve';
-import { createBodyTracks, type Track } from './tracks';
 
 const CHEST_DELAY_BEATS = 0.08;
 const HEAD_DELAY_BEATS = 0.16;
@@ -29,77 +29,77 @@ function computePulse(phase: number): number {
     return (1 + Math.cos(2 * Math.PI * phase)) / 2;
 }
 
-function sampleTrack<Channel extends string>(
-    track: Track<Channel>,
+function sampleCurves<Channel extends string>(
+    curves: PartCurves<Channel>,
     beat: number,
 ): Record<Channel, number> {
-    return mapChannels(track, (curve) => curve(beat));
+    return mapChannels(curves, (curve) => curve(beat));
 }
 
 /** The chest trails the pelvis, and the head trails the chest. */
-function sampleTorso(track: Track<keyof TorsoPose>, beat: number): TorsoPose {
-    const torso = sampleTrack(track, beat);
+function sampleTorso(curves: PartCurves<keyof TorsoPose>, beat: number): TorsoPose {
+    const torso = sampleCurves(curves, beat);
     const chestBeat = beat - CHEST_DELAY_BEATS;
     const headBeat = beat - HEAD_DELAY_BEATS;
     const breathDeg = BREATH_PITCH_DEG * computePulse(beat / BREATH_PERIOD_BEATS);
 
     return {
         ...torso,
-        chestPitchDeg: sampleSpring(track.chestPitchDeg, chestBeat) - breathDeg,
-        chestRollDeg: sampleSpring(track.chestRollDeg, chestBeat),
-        chestYawDeg: sampleSpring(track.chestYawDeg, chestBeat),
-        headPitchDeg: torso.headPitchDeg + HEAD_LEAN_RATIO * sampleSpring(track.leanDeg, headBeat),
+        chestPitchDeg: sampleSpring(curves.chestPitchDeg, chestBeat) - breathDeg,
+        chestRollDeg: sampleSpring(curves.chestRollDeg, chestBeat),
+        chestYawDeg: sampleSpring(curves.chestYawDeg, chestBeat),
+        headPitchDeg: torso.headPitchDeg + HEAD_LEAN_RATIO * sampleSpring(curves.leanDeg, headBeat),
         headRollDeg:
-            torso.headRollDeg + HEAD_TURN_RATIO * sampleSpring(track.chestRollDeg, headBeat),
-        headYawDeg: torso.headYawDeg + HEAD_TURN_RATIO * sampleSpring(track.chestYawDeg, headBeat),
+            torso.headRollDeg + HEAD_TURN_RATIO * sampleSpring(curves.chestRollDeg, headBeat),
+        headYawDeg: torso.headYawDeg + HEAD_TURN_RATIO * sampleSpring(curves.chestYawDeg, headBeat),
     };
 }
 
 /** The elbow leads and the hand trails, except when the hand is in contact. */
-function sampleArm(track: Track<keyof ArmPose>, beat: number): ArmPose {
-    const keyedPose = sampleTrack(track, beat);
+function sampleArm(curves: PartCurves<keyof ArmPose>, beat: number): ArmPose {
+    const keyedPose = sampleCurves(curves, beat);
     const springPose = {
         ...keyedPose,
-        upperArmOutDeg: sampleSpring(track.upperArmOutDeg, beat - UPPER_ARM_DELAY_BEATS),
-        upperArmUpDeg: sampleSpring(track.upperArmUpDeg, beat - UPPER_ARM_DELAY_BEATS),
-        forearmOutDeg: sampleSpring(track.forearmOutDeg, beat - FOREARM_DELAY_BEATS),
-        forearmUpDeg: sampleSpring(track.forearmUpDeg, beat - FOREARM_DELAY_BEATS),
-        handOutDeg: sampleSpring(track.handOutDeg, beat - HAND_DELAY_BEATS),
-        handUpDeg: sampleSpring(track.handUpDeg, beat - HAND_DELAY_BEATS),
+        upperArmOutDeg: sampleSpring(curves.upperArmOutDeg, beat - UPPER_ARM_DELAY_BEATS),
+        upperArmUpDeg: sampleSpring(curves.upperArmUpDeg, beat - UPPER_ARM_DELAY_BEATS),
+        forearmOutDeg: sampleSpring(curves.forearmOutDeg, beat - FOREARM_DELAY_BEATS),
+        forearmUpDeg: sampleSpring(curves.forearmUpDeg, beat - FOREARM_DELAY_BEATS),
+        handOutDeg: sampleSpring(curves.handOutDeg, beat - HAND_DELAY_BEATS),
+        handUpDeg: sampleSpring(curves.handUpDeg, beat - HAND_DELAY_BEATS),
     };
 
     return blendPoses(springPose, keyedPose, keyedPose.contactWeight);
 }
 
-function addBounce(torso: TorsoPose, beat: number, depth: number): TorsoPose {
-    const chestNod = depth * (computePulse(beat - BOUNCE_DELAY_BEATS.chest) - 1);
-    const headNod = depth * (computePulse(beat - BOUNCE_DELAY_BEATS.head) - 0.5);
+function addBounce(torso: TorsoPose, beat: number, depthM: number): TorsoPose {
+    const chestBounceM = depthM * (computePulse(beat - BOUNCE_DELAY_BEATS.chest) - 1);
+    const headBounceM = depthM * (computePulse(beat - BOUNCE_DELAY_BEATS.head) - 0.5);
 
     return {
         ...torso,
-        y: torso.y - depth * computePulse(beat - BOUNCE_DELAY_BEATS.pelvis),
-        chestPitchDeg: torso.chestPitchDeg + CHEST_NOD_DEG_PER_METRE * chestNod,
-        headPitchDeg: torso.headPitchDeg + HEAD_NOD_DEG_PER_METRE * headNod,
+        y: torso.y - depthM * computePulse(beat - BOUNCE_DELAY_BEATS.pelvis),
+        chestPitchDeg: torso.chestPitchDeg + CHEST_NOD_DEG_PER_METRE * chestBounceM,
+        headPitchDeg: torso.headPitchDeg + HEAD_NOD_DEG_PER_METRE * headBounceM,
     };
 }
 
 /** Interpolates the routine and adds its secondary motion: springs, breathing and the bounce. */
 export function createBodySampler({
     routine,
-    bounceDepth,
-}: Pick<Choreography, 'routine' | 'bounceDepth'>): (beat: number) => BodyPose {
-    const tracks = createBodyTracks(routine);
+    bounceDepthM,
+}: Pick<Choreography, 'routine' | 'bounceDepthM'>): (beat: number) => BodyPose {
+    const curves = createBodyCurves(routine);
     const finalPoseBeat = routine.beatCount - FINAL_POSE_BEATS;
 
     return (beat) => {
         const bounceWeight = 1 - MathUtils.smoothstep(beat, finalPoseBeat, finalPoseBeat + 1);
 
         return {
-            torso: addBounce(sampleTorso(tracks.torso, beat), beat, bounceDepth * bounceWeight),
-            leftFoot: sampleTrack(tracks.leftFoot, beat),
-            rightFoot: sampleTrack(tracks.rightFoot, beat),
-            leftArm: sampleArm(tracks.leftArm, beat),
-            rightArm: sampleArm(tracks.rightArm, beat),
+            torso: addBounce(sampleTorso(curves.torso, beat), beat, bounceDepthM * bounceWeight),
+            leftFoot: sampleCurves(curves.leftFoot, beat),
+            rightFoot: sampleCurves(curves.rightFoot, beat),
+            leftArm: sampleArm(curves.leftArm, beat),
+            rightArm: sampleArm(curves.rightArm, beat),
         };
     };
 }

@@ -4,7 +4,7 @@ import { type Keyframe, mirrorKeyframe, type Move } from './move';
 
 const STEP_COUNT = 7;
 const STEP_DURATION_MS = 540;
-const STEP_LENGTH = 0.52;
+const STEP_LENGTH_M = 0.52;
 /** Above 1, the trailing heel rises before the leading foot lands. */
 const TRANSITION_STEP_RATIO = 1.3;
 const FOOT_X = 0.1;
@@ -16,7 +16,7 @@ function createLeftStep(beat: number, z: number): Keyframe {
     return {
         beat,
         leftFoot: { x: FOOT_X, z },
-        torso: { x: 0.015, y: -0.02, z: z - STEP_LENGTH * 0.45, leanDeg: 3, hipYawDeg: -5 },
+        torso: { x: 0.015, y: -0.02, z: z - STEP_LENGTH_M * 0.45, leanDeg: 3, hipYawDeg: -5 },
         leftArm: SWUNG_BACK,
         rightArm: SWUNG_FORWARDS,
     };
@@ -28,15 +28,15 @@ export function appendCameraApproach(routine: Move, startBeat: number, tempoBpm:
     const steps = Array.from({ length: STEP_COUNT }, (_, stepIndex) => {
         const step = createLeftStep(
             startBeat + (stepIndex + 1) * stepBeats,
-            (stepIndex + 1) * STEP_LENGTH,
+            (stepIndex + 1) * STEP_LENGTH_M,
         );
 
         return stepIndex % 2 === 0 ? step : mirrorKeyframe(step);
     });
     const closingStep = {
         beat: startBeat + (STEP_COUNT + 1) * stepBeats,
-        rightFoot: { x: -FOOT_X, z: STEP_COUNT * STEP_LENGTH },
-        torso: { z: STEP_COUNT * STEP_LENGTH },
+        rightFoot: { x: -FOOT_X, z: STEP_COUNT * STEP_LENGTH_M },
+        torso: { z: STEP_COUNT * STEP_LENGTH_M },
         leftArm: RELAXED,
         rightArm: RELAXED,
     };

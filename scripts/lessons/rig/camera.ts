@@ -3,14 +3,14 @@ import { PerspectiveCamera, type Vector3 } from 'three';
 /** Wide enough for outstretched arms (1.67 m) in a 9:16 frame, with a margin. */
 const VERTICAL_FIELD_OF_VIEW_DEG = 31;
 const PORTRAIT_ASPECT_RATIO = 9 / 16;
-const CAMERA_HEIGHT = 1.3;
-const CAMERA_DISTANCE = 6.1;
-const TARGET_HEIGHT = 1.05;
-const NEAR_PLANE_DISTANCE = 0.3;
-const FAR_PLANE_DISTANCE = 12;
+const CAMERA_HEIGHT_M = 1.3;
+const CAMERA_DISTANCE_M = 6.1;
+const TARGET_HEIGHT_M = 1.05;
+const NEAR_PLANE_DISTANCE_M = 0.3;
+const FAR_PLANE_DISTANCE_M = 12;
 
 /** Fractions of the frame, origin top left. */
-export interface FramePoint {
+interface FramePoint {
     x: number;
     y: number;
 }
@@ -19,12 +19,12 @@ export function createCamera(aspectRatio = PORTRAIT_ASPECT_RATIO): PerspectiveCa
     const camera = new PerspectiveCamera(
         VERTICAL_FIELD_OF_VIEW_DEG,
         aspectRatio,
-        NEAR_PLANE_DISTANCE,
-        FAR_PLANE_DISTANCE,
+        NEAR_PLANE_DISTANCE_M,
+        FAR_PLANE_DISTANCE_M,
     );
 
-    camera.position.set(0, CAMERA_HEIGHT, CAMERA_DISTANCE);
-    camera.lookAt(0, TARGET_HEIGHT, 0);
+    camera.position.set(0, CAMERA_HEIGHT_M, CAMERA_DISTANCE_M);
+    camera.lookAt(0, TARGET_HEIGHT_M, 0);
     camera.updateMatrixWorld();
 
     return camera;

@@ -2,9 +2,9 @@ import type { LessonMetadata } from '@/lessons/lesson';
 
 import { concatMoves, type KeyPose, type Move, repeatMove } from './move';
 
-export const PHRASE_BEATS = 8;
 export const FINAL_POSE_BEATS = 4;
 
+const PHRASE_BEATS = 8;
 const MS_PER_MINUTE = 60_000;
 
 export type MusicStyle =
@@ -19,7 +19,7 @@ interface ChoreographyDefinition extends Pick<
 > {
     musicStyle: MusicStyle;
     /** Distance by which the pelvis dips on every beat. */
-    bounceDepth: number;
+    bounceDepthM: number;
     /** Beat of the poster frame, from the start of the video. */
     posterBeat: number;
     /** Sets every body part at its beat 0. */

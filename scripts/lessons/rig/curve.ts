@@ -5,16 +5,15 @@ interface CurveKey {
     value: number;
 }
 
-/** Radians per beat. */
-const SPRING_FREQUENCY = 13;
+const SPRING_FREQUENCY_RAD_PER_BEAT = 13;
 const SPRING_DAMPING_RATIO = 0.5;
-const SPRING_MEAN_LAG_BEATS = (2 * SPRING_DAMPING_RATIO) / SPRING_FREQUENCY;
+const SPRING_MEAN_LAG_BEATS = (2 * SPRING_DAMPING_RATIO) / SPRING_FREQUENCY_RAD_PER_BEAT;
 const SPRING_TAP_COUNT = 25;
 
 /** One beat of the spring's impulse response. */
 const SPRING_TAPS = Array.from({ length: SPRING_TAP_COUNT }, (_, tapIndex) => {
     const lagBeats = (tapIndex + 0.5) / SPRING_TAP_COUNT;
-    const phase = SPRING_FREQUENCY * lagBeats;
+    const phase = SPRING_FREQUENCY_RAD_PER_BEAT * lagBeats;
     const decay = Math.exp(-SPRING_DAMPING_RATIO * phase);
 
     return {

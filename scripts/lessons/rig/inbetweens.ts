@@ -4,7 +4,7 @@ import { type ArmPose, blendPoses, type FootPose } from './body-pose';
 /** Fraction of a step's transition during which the heel rises and the ball is still planted. */
 const TOE_OFF_FRACTION = 0.35;
 const TOE_OFF_HEEL_DEG = 24;
-const STEP_LIFT = 0.045;
+const STEP_LIFT_M = 0.045;
 
 const MAX_LOW_ARM_ELEVATION_DEG = 75;
 const MIN_HIGH_ARM_ELEVATION_DEG = 125;
@@ -39,7 +39,7 @@ export function createStepKeys(
     };
     const apex = {
         beat: (toeOff.beat + end.beat) / 2,
-        pose: { ...blendPoses(toeOff.pose, end.pose, 0.5), lift: STEP_LIFT },
+        pose: { ...blendPoses(toeOff.pose, end.pose, 0.5), lift: STEP_LIFT_M },
     };
 
     return end.pose.lift > 0 ? [toeOff] : [toeOff, apex];

@@ -5,9 +5,9 @@ import type { BoneName, BoneTransform } from './skeleton';
 
 /** Rolls about z, then pitches about x, then yaws about y. */
 export function createRotation(pitchDeg: number, yawDeg: number, rollDeg: number): Quaternion {
-    const [pitch, yaw, roll] = [pitchDeg, yawDeg, rollDeg].map(MathUtils.degToRad);
+    const [pitchRad, yawRad, rollRad] = [pitchDeg, yawDeg, rollDeg].map(MathUtils.degToRad);
 
-    return new Quaternion().setFromEuler(new Euler(pitch, yaw, roll, 'YXZ'));
+    return new Quaternion().setFromEuler(new Euler(pitchRad, yawRad, rollRad, 'YXZ'));
 }
 
 /** World position of `bindPoint` when it is rigidly attached to the bone `boneName`. */

@@ -21,7 +21,7 @@ function createChoreography(phrase: Phrase): Choreography {
         genre: 'Pop',
         tempoBpm: 60,
         musicStyle: 'pop',
-        bounceDepth: 0.02,
+        bounceDepthM: 0.02,
         posterBeat: 4,
         countIn: STANDING_COUNT_IN,
         phrases: [phrase],

@@ -20,7 +20,7 @@ export function createPoseSampler(
     choreography: Choreography,
     faults: LearnerFaults = {},
 ): PoseSampler {
-    const { tempoBpm, bounceDepth } = choreography;
+    const { tempoBpm, bounceDepthM } = choreography;
     const computeBeat = (timeMs: number): number =>
         convertMsToBeats(computeChoreographyTimeMs(timeMs, faults), tempoBpm);
 
@@ -30,7 +30,7 @@ export function createPoseSampler(
         routine = appendCameraApproach(routine, computeBeat(faults.approachStartMs), tempoBpm);
     }
 
-    const sampleBody = createBodySampler({ routine, bounceDepth });
+    const sampleBody = createBodySampler({ routine, bounceDepthM });
     const sampleHead = (beat: number): BoneTransform => solveTorso(sampleBody(beat)).head;
 
     return (timeMs) => {

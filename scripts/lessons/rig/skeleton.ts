@@ -12,15 +12,15 @@ export const SIDE_SIGNS: Record<Side, number> = { left: 1, right: -1 };
 
 export const OPPOSITE_SIDES: Record<Side, Side> = { left: 'right', right: 'left' };
 
-export const THIGH_LENGTH = 0.43;
-export const SHIN_LENGTH = 0.42;
-export const UPPER_ARM_LENGTH = 0.275;
-export const FOREARM_LENGTH = 0.24;
-export const HAND_LENGTH = 0.16;
+export const THIGH_LENGTH_M = 0.43;
+export const SHIN_LENGTH_M = 0.42;
+export const UPPER_ARM_LENGTH_M = 0.275;
+export const FOREARM_LENGTH_M = 0.24;
+export const HAND_LENGTH_M = 0.16;
 /** Height of the ankle joint above the sole. */
-export const ANKLE_HEIGHT = 0.095;
+export const ANKLE_HEIGHT_M = 0.095;
 /** Height of the toe joint (the ball of the foot) above the sole. */
-export const TOE_HEIGHT = 0.02;
+export const TOE_HEIGHT_M = 0.02;
 
 const TORSO_BONE_NAMES = ['pelvis', 'spine', 'chest', 'neck', 'head'] as const;
 

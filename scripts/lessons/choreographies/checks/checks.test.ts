@@ -1,5 +1,5 @@
 import {
-    measureFootSlip,
+    measureFootSlipM,
     measureForeshortenedFraction,
     measureFrameMargin,
     measureRotationDeg,
@@ -28,11 +28,13 @@ function createFrame(overrides: Partial<BodyPose>): MotionFrame {
 }
 
 test('measures the slip of a foot that moves along the floor', () => {
-    expect(measureFootSlip(createFrame({ leftFoot: { ...FLAT_FOOT, x: 0.16 } }))).toBeCloseTo(0.05);
+    expect(measureFootSlipM(createFrame({ leftFoot: { ...FLAT_FOOT, x: 0.16 } }))).toBeCloseTo(
+        0.05,
+    );
 });
 
 test('measures no slip for a lifted foot', () => {
-    expect(measureFootSlip(createFrame({ leftFoot: { ...FLAT_FOOT, x: 0.16, lift: 0.03 } }))).toBe(
+    expect(measureFootSlipM(createFrame({ leftFoot: { ...FLAT_FOOT, x: 0.16, lift: 0.03 } }))).toBe(
         0,
     );
 });

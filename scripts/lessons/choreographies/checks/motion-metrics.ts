@@ -1,19 +1,19 @@
 import { MathUtils, type Vector3 } from 'three';
 
-import { BIND_POSITIONS } from '../../rig/bind-pose';
+import { computeBindFingertip } from '../../rig/bind-pose';
 import { createBodySampler } from '../../rig/body-sampler';
 import { createCamera, projectToFrame } from '../../rig/camera';
 import { type Choreography, convertMsToBeats } from '../../rig/choreography';
 import { transformBindPoint } from '../../rig/kinematics';
-import { FOREARM_LENGTH, HAND_LENGTH, type Side, SIDES, TOE_HEIGHT } from '../../rig/skeleton';
+import { type Side, SIDES, TOE_HEIGHT_M } from '../../rig/skeleton';
 import { type BodyBones, solveBody } from '../../rig/solve-body';
 
 const FRAME_INTERVAL_MS = 1000 / 30;
-const FLOOR_CONTACT_TOLERANCE = 0.0002;
+const FLOOR_CONTACT_TOLERANCE_M = 0.0002;
 /** A pose detector's elbow error grows sharply when a segment projects shorter than this. */
 const MIN_PROJECTED_LENGTH_RATIO = 0.6;
 
-const camera = createCamera();
+const CAMERA = createCamera();
 
 export interface MotionFrame {
     beat: number;
@@ -39,24 +39,20 @@ export function sampleMotionFrames(choreography: Choreography): MotionFrame[] {
 }
 
 /** Distance that the ball of a foot moved while it stayed on the floor. */
-export function measureFootSlip({ bones, previousBones }: MotionFrame): number {
-    const slips = SIDES.map((side) => {
+export function measureFootSlipM({ bones, previousBones }: MotionFrame): number {
+    const slipsM = SIDES.map((side) => {
         const start = previousBones[`${side}Toe`].position;
         const end = bones[`${side}Toe`].position;
-        const isPlanted = Math.max(start.y, end.y) < TOE_HEIGHT + FLOOR_CONTACT_TOLERANCE;
+        const isPlanted = Math.max(start.y, end.y) < TOE_HEIGHT_M + FLOOR_CONTACT_TOLERANCE_M;
 
         return isPlanted ? start.distanceTo(end) : 0;
     });
 
-    return Math.max(...slips);
+    return Math.max(...slipsM);
 }
 
 function computeFingertipPosition(side: Side, bones: BodyBones): Vector3 {
-    const bindFingertip = BIND_POSITIONS[`${side}Forearm`]
-        .clone()
-        .lerp(BIND_POSITIONS[`${side}Hand`], 1 + HAND_LENGTH / FOREARM_LENGTH);
-
-    return transformBindPoint(bindFingertip, `${side}Hand`, bones[`${side}Hand`]);
+    return transformBindPoint(computeBindFingertip(side), `${side}Hand`, bones[`${side}Hand`]);
 }
 
 /** Least distance from a joint or fingertip to an edge, as a fraction of the frame. */
@@ -64,7 +60,7 @@ export function measureFrameMargin({ bones }: MotionFrame): number {
     const points = [
         ...Object.values(bones).map(({ position }) => position),
         ...SIDES.map((side) => computeFingertipPosition(side, bones)),
-    ].map((position) => projectToFrame(position, camera));
+    ].map((position) => projectToFrame(position, CAMERA));
 
     return Math.min(...points.map(({ x, y }) => Math.min(x, 1 - x, y, 1 - y)));
 }
@@ -72,11 +68,11 @@ export function measureFrameMargin({ bones }: MotionFrame): number {
 /** Largest rotation of a bone since the previous frame. */
 export function measureRotationDeg({ bones, previousBones }: MotionFrame): number {
     const previousTransforms = Object.values(previousBones);
-    const angles = Object.values(bones).map(({ rotation }, boneIndex) =>
+    const anglesRad = Object.values(bones).map(({ rotation }, boneIndex) =>
         rotation.angleTo(previousTransforms[boneIndex].rotation),
     );
 
-    return MathUtils.radToDeg(Math.max(...angles));
+    return MathUtils.radToDeg(Math.max(...anglesRad));
 }
 
 /** Fraction of the upper arms and forearms in `frames` that point nearly along the view axis. */

@@ -1,17 +1,11 @@
 import { Line3, Vector3, type Vector3Tuple } from 'three';
 
-import { BIND_POSITIONS } from '../../rig/bind-pose';
+import { BIND_POSITIONS, computeBindFingertip } from '../../rig/bind-pose';
 import { transformBindPoint } from '../../rig/kinematics';
-import {
-    type BodyBoneName,
-    FOREARM_LENGTH,
-    HAND_LENGTH,
-    type Side,
-    SIDES,
-} from '../../rig/skeleton';
+import { type BodyBoneName, type Side, SIDES } from '../../rig/skeleton';
 import type { BodyBones } from '../../rig/solve-body';
 
-/** Approximates part of the mesh. `axis` is in the bind pose. */
+/** Approximates part of the mesh. */
 interface Capsule {
     boneName: BodyBoneName;
     axis: Line3;
@@ -20,7 +14,7 @@ interface Capsule {
 
 interface Penetration {
     boneNames: [BodyBoneName, BodyBoneName];
-    depth: number;
+    depthM: number;
 }
 
 function createTorsoCapsule(
@@ -50,12 +44,12 @@ function createAxis(
 /** Omits the proximal part of the upper arm, which merges with the chest. */
 function createArmCapsules(side: Side): Capsule[] {
     const [shoulder, elbow, wrist] = [`${side}UpperArm`, `${side}Forearm`, `${side}Hand`] as const;
-    const fingertipFraction = 1 + HAND_LENGTH / FOREARM_LENGTH;
+    const handAxis = new Line3(BIND_POSITIONS[wrist], computeBindFingertip(side));
 
     return [
         { boneName: shoulder, axis: createAxis(shoulder, elbow, 0.6), radius: 0.034 },
         { boneName: elbow, axis: createAxis(elbow, wrist), radius: 0.027 },
-        { boneName: wrist, axis: createAxis(elbow, wrist, 1, fingertipFraction), radius: 0.012 },
+        { boneName: wrist, axis: handAxis, radius: 0.012 },
     ];
 }
 
@@ -80,7 +74,7 @@ function createPairs(firstGroup: Capsule[], secondGroup: Capsule[]): [Capsule, C
     );
 }
 
-const TORSO = [
+const TORSO_CAPSULES = [
     createTorsoCapsule('pelvis', [0.046, 0.97, 0], 0.1),
     createTorsoCapsule('spine', [0.028, 1.115, 0], 0.077),
     createTorsoCapsule('chest', [0.033, 1.2, 0], 0.083),
@@ -90,38 +84,36 @@ const TORSO = [
     createTorsoCapsule('head', [0.001, 1.59, 0.022], 0.068),
     createTorsoCapsule('head', [0.001, 1.658, -0.005], 0.1),
 ];
-const [LEFT_ARM, RIGHT_ARM] = SIDES.map(createArmCapsules);
-const [LEFT_LEG, RIGHT_LEG] = SIDES.map(createLegCapsules);
-const CAPSULE_PAIRS = [
-    ...createPairs([...LEFT_ARM, ...RIGHT_ARM], [...TORSO, ...LEFT_LEG, ...RIGHT_LEG]),
-    ...createPairs(LEFT_ARM, RIGHT_ARM),
-    ...createPairs(LEFT_LEG, RIGHT_LEG),
-];
 
-/** Returns the pairs of body parts that overlap by more than `maxDepth`. */
-export function findPenetrations(bones: BodyBones, maxDepth: number): Penetration[] {
-    const worldAxes = new Map<Capsule, Line3>();
+/** Moves bind-pose `capsules` with their bones. */
+function poseCapsules(capsules: Capsule[], bones: BodyBones): Capsule[] {
+    return capsules.map(({ boneName, axis, radius }) => {
+        const start = transformBindPoint(axis.start, boneName, bones[boneName]);
+        const end = transformBindPoint(axis.end, boneName, bones[boneName]);
 
-    function getWorldAxis(capsule: Capsule): Line3 {
-        const { boneName, axis } = capsule;
-        const worldAxis =
-            worldAxes.get(capsule) ??
-            new Line3(
-                transformBindPoint(axis.start, boneName, bones[boneName]),
-                transformBindPoint(axis.end, boneName, bones[boneName]),
-            );
+        return { boneName, axis: new Line3(start, end), radius };
+    });
+}
 
-        worldAxes.set(capsule, worldAxis);
+function measurePenetration([first, second]: [Capsule, Capsule]): Penetration {
+    const distanceM = Math.sqrt(first.axis.distanceSqToLine3(second.axis));
 
-        return worldAxis;
-    }
+    return {
+        boneNames: [first.boneName, second.boneName],
+        depthM: first.radius + second.radius - distanceM,
+    };
+}
 
-    return CAPSULE_PAIRS.map(([first, second]): Penetration => {
-        const distance = Math.sqrt(getWorldAxis(first).distanceSqToLine3(getWorldAxis(second)));
+/** Returns the pairs of body parts that overlap by more than `maxDepthM`. */
+export function findPenetrations(bones: BodyBones, maxDepthM: number): Penetration[] {
+    const torso = poseCapsules(TORSO_CAPSULES, bones);
+    const [leftArm, rightArm] = SIDES.map((side) => poseCapsules(createArmCapsules(side), bones));
+    const [leftLeg, rightLeg] = SIDES.map((side) => poseCapsules(createLegCapsules(side), bones));
+    const pairs = [
+        ...createPairs([...leftArm, ...rightArm], [...torso, ...leftLeg, ...rightLeg]),
+        ...createPairs(leftArm, rightArm),
+        ...createPairs(leftLeg, rightLeg),
+    ];
 
-        return {
-            boneNames: [first.boneName, second.boneName],
-            depth: first.radius + second.radius - distance,
-        };
-    }).filter(({ depth }) => depth > maxDepth);
+    return pairs.map(measurePenetration).filter(({ depthM }) => depthM > maxDepthM);
 }

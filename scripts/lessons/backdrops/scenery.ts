@@ -3,9 +3,11 @@ import { MathUtils } from 'three';
 
 import { EXTENT_CM, getFloorStripPath } from './backdrop';
 import { fillPath, fillRectangle, strokePath } from '../raster/canvas-shapes';
+import { getRandomNumber, setRandomSeed } from '../seeded-random';
 
 const FLOORBOARD_WIDTH_CM = 18;
 const SPARKLE_COUNT = 34;
+const SPARKLE_SEED = 34;
 const LEAF_ANGLES_DEG = [-48, 44, -26, 22, -4];
 
 export function drawFloorboards(context: SKRSContext2D): void {
@@ -17,33 +19,33 @@ export function drawFloorboards(context: SKRSContext2D): void {
     }
 }
 
-export function drawMat(context: SKRSContext2D, colour: string): void {
+export function drawMat(context: SKRSContext2D, color: string): void {
     const mat = getFloorStripPath(-80, 80, 19, 46);
 
-    fillPath(context, mat, colour);
-    strokePath(context, mat, colour, 4);
+    fillPath(context, mat, color);
+    strokePath(context, mat, color, 4);
 }
 
 /** Scatters four-pointed stars over the wall above `bottomY`. */
-export function drawSparkles(context: SKRSContext2D, colour: string, bottomY: number): void {
-    MathUtils.seededRandom(SPARKLE_COUNT);
+export function drawSparkles(context: SKRSContext2D, color: string, bottomY: number): void {
+    setRandomSeed(SPARKLE_SEED);
 
     for (let index = 0; index < SPARKLE_COUNT; index++) {
-        const x = MathUtils.lerp(-130, 130, MathUtils.seededRandom());
-        const y = MathUtils.lerp(-310, bottomY, MathUtils.seededRandom());
-        const radius = MathUtils.lerp(1.2, 4, MathUtils.seededRandom());
+        const x = getRandomNumber(-130, 130);
+        const y = getRandomNumber(-310, bottomY);
+        const radius = getRandomNumber(1.2, 4);
         const curve = `Q${x} ${y}`;
 
         fillPath(
             context,
             `M${x} ${y - radius}${curve} ${x + radius} ${y}${curve} ${x} ${y + radius}` +
                 `${curve} ${x - radius} ${y}${curve} ${x} ${y - radius}`,
-            colour,
+            color,
         );
     }
 }
 
-export function drawPotPlant(context: SKRSContext2D, x: number, potColour: string): void {
+export function drawPotPlant(context: SKRSContext2D, x: number, potColor: string): void {
     LEAF_ANGLES_DEG.forEach((angleDeg, index) => {
         context.save();
         context.translate(x, -16);
@@ -57,5 +59,5 @@ export function drawPotPlant(context: SKRSContext2D, x: number, potColour: strin
         strokePath(context, 'M0 0V-50', '#ffffff38', 0.7);
         context.restore();
     });
-    fillRectangle(context, [x - 12, -19, 24, 25], potColour, [2, 2, 8, 8]);
+    fillRectangle(context, [x - 12, -19, 24, 25], potColor, [2, 2, 8, 8]);
 }

@@ -6,18 +6,18 @@ import type { Keyframe, Move } from './move';
 const DEFAULT_TRANSITION_BEATS = 1;
 
 /** One curve for each channel of a body part. */
-export type Track<Channel extends string> = Record<Channel, Curve>;
+export type PartCurves<Channel extends string> = Record<Channel, Curve>;
 
-type BodyTracks = { [Part in keyof BodyPose]: Record<keyof BodyPose[Part], Curve> };
+type BodyCurves = { [Part in keyof BodyPose]: Record<keyof BodyPose[Part], Curve> };
 
 /** Returns the keys to insert between the start and the end of a transition. */
 type InbetweenFactory<Pose> = (start: PoseKey<Pose>, end: PoseKey<Pose>) => PoseKey<Pose>[];
 
-function createTrack<Channel extends string>(
+function createPartCurves<Channel extends string>(
     keyframes: Keyframe[],
     selectPose: (keyframe: Keyframe) => Record<Channel, number> | undefined,
     createInbetweens: InbetweenFactory<Record<Channel, number>> = () => [],
-): Track<Channel> {
+): PartCurves<Channel> {
     const keys: PoseKey<Record<Channel, number>>[] = [];
 
     for (const keyframe of keyframes) {
@@ -51,11 +51,11 @@ function createTrack<Channel extends string>(
     );
 }
 
-function createFootTrack(
+function createFootCurves(
     keyframes: Keyframe[],
     part: 'leftFoot' | 'rightFoot',
-): Track<keyof FootPose> {
-    return createTrack(
+): PartCurves<keyof FootPose> {
+    return createPartCurves(
         keyframes,
         (keyframe) => keyframe[part] && { ...FLAT_FOOT, ...keyframe[part] },
         createStepKeys,
@@ -63,14 +63,14 @@ function createFootTrack(
 }
 
 /** `move` must set every body part at least once. */
-export function createBodyTracks(move: Move): BodyTracks {
+export function createBodyCurves(move: Move): BodyCurves {
     const keyframes = [...move.keyframes].sort((first, second) => first.beat - second.beat);
 
     return {
-        torso: createTrack(keyframes, ({ torso }) => torso && { ...UPRIGHT_TORSO, ...torso }),
-        leftFoot: createFootTrack(keyframes, 'leftFoot'),
-        rightFoot: createFootTrack(keyframes, 'rightFoot'),
-        leftArm: createTrack(keyframes, ({ leftArm }) => leftArm, createElbowFoldKeys),
-        rightArm: createTrack(keyframes, ({ rightArm }) => rightArm, createElbowFoldKeys),
+        torso: createPartCurves(keyframes, ({ torso }) => torso && { ...UPRIGHT_TORSO, ...torso }),
+        leftFoot: createFootCurves(keyframes, 'leftFoot'),
+        rightFoot: createFootCurves(keyframes, 'rightFoot'),
+        leftArm: createPartCurves(keyframes, ({ leftArm }) => leftArm, createElbowFoldKeys),
+        rightArm: createPartCurves(keyframes, ({ rightArm }) => rightArm, createElbowFoldKeys),
     };
 }
