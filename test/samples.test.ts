@@ -1,10 +1,17 @@
 import { findLesson, LESSONS, loadLessonTrack } from '@/lessons';
-import { compareTracks, findAlignment, hasPerson, prepareTrack, runTask } from '@/scoring';
+import {
+    compareTracks,
+    findAlignment,
+    hasPerson,
+    type PoseTrack,
+    prepareTrack,
+    runTask,
+} from '@/scoring';
 
 import { readMp4Header } from './mp4-header';
 import { SAMPLE_VIDEOS } from '../dev/samples';
 
-function loadSampleTrack(sampleId: string) {
+function loadSampleTrack(sampleId: string): PoseTrack {
     return SAMPLE_VIDEOS.find(({ id }) => id === sampleId)!.loadTrack();
 }
 
@@ -14,12 +21,16 @@ test('has one camera sample per lesson', () => {
     );
 });
 
-test.each(SAMPLE_VIDEOS)('$id has a video and a track of the listed dimensions', (sample) => {
-    const { id, width, height, durationMs } = sample;
-    const videoHeader = readMp4Header(`${__dirname}/../dev/samples/${id}/video.mp4`);
+describe.each(SAMPLE_VIDEOS)('$id', ({ id, width, height, durationMs, loadTrack }) => {
+    test('has a video of the listed size and duration', () => {
+        const videoHeader = readMp4Header(`${__dirname}/../dev/samples/${id}/video.mp4`);
 
-    expect(videoHeader).toMatchObject({ width, height, durationMs });
-    expect(sample.loadTrack()).toMatchObject({ width, height, durationMs });
+        expect(videoHeader).toMatchObject({ width, height, durationMs });
+    });
+
+    test('has a track of the listed size and duration', () => {
+        expect(loadTrack()).toMatchObject({ width, height, durationMs });
+    });
 });
 
 test('empty-room has no person', () => {
@@ -31,8 +42,12 @@ describe('disco-points-take against its lesson', () => {
     const mine = runTask(prepareTrack(loadSampleTrack('disco-points-take')));
     const alignment = runTask(findAlignment(reference, mine, { expectedOffsetMs: 0 }));
 
-    test('is 300 ms late and mirrored', () => {
-        expect(alignment).toMatchObject({ offsetMs: expect.closeTo(300, -2), isMirrored: true });
+    test('is 300 ms late', () => {
+        expect(alignment.offsetMs).toBeCloseTo(300, -2);
+    });
+
+    test('is mirrored', () => {
+        expect(alignment.isMirrored).toBe(true);
     });
 
     test('has its biggest gap within 500 ms of 12 s', () => {
