@@ -1,4 +1,4 @@
-import { findWorstFrameIndex } from './biggest-gap';
+import { findWorstFrameIndex, findWorstPart } from './biggest-gap';
 import { createDanceTrack, rotateJoint, scoreTracks } from '../../test/tracks';
 
 const createScores = (score = 90) => new Float32Array(100).fill(score);
@@ -47,4 +47,24 @@ test('accepts windows in which every other frame is scored', () => {
 
 test('returns null when no window has enough scored frames', () => {
     expect(findWorstFrameIndex(createScores(NaN).fill(50, 10, 14))).toBeNull();
+});
+
+describe('findWorstPart', () => {
+    const dance = createDanceTrack({ durationMs: 10_000 });
+
+    test('returns the lowest part in the biggest gap, not over the whole video', () => {
+        const bentKneeDance = rotateJoint(dance, { jointName: 'leftKnee', angleDeg: 20 });
+        const mine = rotateJoint(bentKneeDance, {
+            jointName: 'rightElbow',
+            angleDeg: 60,
+            startMs: 4000,
+            endMs: 5000,
+        });
+
+        expect(findWorstPart(scoreTracks(dance, mine))).toBe('rightArm');
+    });
+
+    test('returns null when nothing is scored', () => {
+        expect(findWorstPart(scoreTracks(dance, dance, { offsetMs: 20_000 }))).toBeNull();
+    });
 });

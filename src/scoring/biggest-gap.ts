@@ -1,5 +1,6 @@
-import { SAMPLE_FPS } from './pose-track';
-import { countScore, isScored } from './score-series';
+import { SAMPLE_FPS, SAMPLE_INTERVAL_MS } from './pose-track';
+import { countScore, getRangeScores, isScored } from './score-series';
+import { type Comparison, PART_NAMES, type PartName } from './types';
 
 /** Half of the 1 s window, in frames. */
 const WINDOW_RADIUS = SAMPLE_FPS / 2;
@@ -54,4 +55,19 @@ export function findWorstFrameIndex(overall: Float32Array): number | null {
     }
 
     return firstIndex < 0 ? null : Math.ceil((firstIndex + lastIndex) / 2);
+}
+
+/** Returns the part with the lowest mean score in the biggest gap's window; null without a gap. */
+export function findWorstPart({ series, worstTMs }: Comparison): PartName | null {
+    if (worstTMs === null) {
+        return null;
+    }
+
+    const { parts } = getRangeScores(series, {
+        startMs: worstTMs - WINDOW_RADIUS * SAMPLE_INTERVAL_MS,
+        endMs: worstTMs + WINDOW_RADIUS * SAMPLE_INTERVAL_MS,
+    });
+    const lowestScore = Math.min(...PART_NAMES.map((name) => parts[name] ?? Infinity));
+
+    return PART_NAMES.find((name) => parts[name] === lowestScore) ?? null;
 }

@@ -2,10 +2,9 @@ import { type Angles, computeAngles } from './angles';
 import { type Directions, SEGMENT_NAMES, type SegmentName } from './directions';
 import { wrapAngle, wrapLineAngle } from './math';
 import { SAMPLE_INTERVAL_MS } from './pose-track';
-import type { PreparedTrack } from './prepare-track';
 import { buildRecord } from './records';
 import { getOppositeName } from './sides';
-import { runTask, type Task } from './task';
+import type { Task } from './task';
 import type { Sync } from './types';
 
 export type FramePairing = Pick<Sync, 'offsetMs' | 'isMirrored'>;
@@ -58,6 +57,10 @@ export function createDifferenceReader(
     return (frameIndex) => subtractDirection(referenceDirections[frameIndex], frameIndex);
 }
 
+/**
+ * Returns Mine's angles minus those of the reference, mirrored if `pairing` says so: one value per
+ * reference frame, named by the user's sides, NaN where either video lacks the angle.
+ */
 export function* subtractPoses(
     reference: Directions,
     mine: Directions,
@@ -70,16 +73,4 @@ export function* subtractPoses(
     );
 
     return yield* computeAngles(directionDifferences);
-}
-
-/**
- * Returns Mine's angles minus those of the reference, mirrored if `pairing` says so: one value per
- * reference frame, named by the user's sides, NaN where either video lacks the angle.
- */
-export function computeAngleDifferences(
-    reference: PreparedTrack,
-    mine: PreparedTrack,
-    pairing: FramePairing,
-): Angles {
-    return runTask(subtractPoses(reference.directions, mine.directions, pairing));
 }

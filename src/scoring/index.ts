@@ -1,9 +1,7 @@
 export * from './alignment/find-alignment';
-export { type AngleName, type Angles, PART_ANGLE_NAMES } from './angles';
+export { findWorstPart } from './biggest-gap';
 export * from './compare-tracks';
 export { getDancerBounds } from './dancer-bounds';
-export { computeAngleDifferences, type FramePairing } from './differences';
-export { type Directions, SEGMENT_NAMES, type SegmentName } from './directions';
 export * from './math';
 export * from './orient-reference';
 export * from './pose-track';

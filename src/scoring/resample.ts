@@ -17,7 +17,7 @@ export interface PoseFrame {
     joints: Joints;
 }
 
-export interface PoseFrames extends VideoDimensions {
+interface PoseFrames extends VideoDimensions {
     /** Rate of `frames`; SAMPLE_FPS when omitted. */
     sampleFps?: number;
     frames: readonly PoseFrame[];
