@@ -7,21 +7,37 @@ import { getDisplacement, type Trajectories, type Trajectory } from '../trajecto
 const MIN_JUMP_DISPLACEMENT = 0.65;
 /** In torso lengths; allowed in addition for each frame in which nobody was detected. */
 const DISPLACEMENT_PER_MISSING_FRAME = 0.15;
+/** Somebody behind or in front of the dancer differs in size by this ratio, but not in position. */
+const MIN_JUMP_SIZE_RATIO = 1.6;
 /** A longer range between two jumps is taken for another camera shot of the same dancer. */
 const MAX_OTHER_PERSON_FRAME_COUNT = 5 * SAMPLE_FPS;
 
-/** Returns the frames in which every visible joint of `torso` has moved implausibly far. */
-function findJumpIndices(torso: Trajectory[], torsoLength: number): number[] {
-    const frameCount = torso[0].x.length;
+function isSizeJump(firstLength: number, secondLength: number): boolean {
+    return (
+        firstLength > MIN_JUMP_SIZE_RATIO * secondLength ||
+        secondLength > MIN_JUMP_SIZE_RATIO * firstLength
+    );
+}
+
+/** Returns the frames in which the whole of `torso` has moved or changed size implausibly fast. */
+function findJumpIndices(
+    torso: Trajectory[],
+    torsoLengths: Float32Array,
+    medianTorsoLength: number,
+): number[] {
     const jumpIndices: number[] = [];
     let previousIndex = 0;
 
-    for (let index = 1; index < frameCount; index++) {
+    for (let index = 1; index < torsoLengths.length; index++) {
         const missingCount = index - previousIndex - 1;
         const limit =
-            (MIN_JUMP_DISPLACEMENT + missingCount * DISPLACEMENT_PER_MISSING_FRAME) * torsoLength;
+            (MIN_JUMP_DISPLACEMENT + missingCount * DISPLACEMENT_PER_MISSING_FRAME) *
+            medianTorsoLength;
+        const isContinuous =
+            !isSizeJump(torsoLengths[index - 1], torsoLengths[index]) &&
+            torso.some((joint) => getDisplacement(joint, previousIndex, index) <= limit);
 
-        if (torso.some((joint) => getDisplacement(joint, previousIndex, index) <= limit)) {
+        if (isContinuous) {
             previousIndex = index;
         } else if (torso.some((joint) => !Number.isNaN(joint.x[index]))) {
             jumpIndices.push(index);
@@ -32,29 +48,44 @@ function findJumpIndices(torso: Trajectory[], torsoLength: number): number[] {
     return jumpIndices;
 }
 
-function getMedianDistance(joint: Trajectory, first: FrameRange, second: FrameRange): number {
-    const [deltaX, deltaY] = [joint.x, joint.y].map(
-        (values) =>
-            computeMedian(values.subarray(first.startIndex, first.endIndex)) -
-            computeMedian(values.subarray(second.startIndex, second.endIndex)),
-    );
+function computeRangeMedian(values: Float32Array, { startIndex, endIndex }: FrameRange): number {
+    return computeMedian(values.subarray(startIndex, endIndex));
+}
 
-    return Math.hypot(deltaX, deltaY);
+function computeMedianDistance(
+    { x, y }: Trajectory,
+    first: FrameRange,
+    second: FrameRange,
+): number {
+    return Math.hypot(
+        computeRangeMedian(x, first) - computeRangeMedian(x, second),
+        computeRangeMedian(y, first) - computeRangeMedian(y, second),
+    );
 }
 
 /** Returns the ranges in which the detector left the person whom it followed for longest. */
-export function findOtherPersonRanges(joints: Trajectories, torsoLength: number): FrameRange[] {
+export function findOtherPersonRanges(
+    joints: Trajectories,
+    torsoLengths: Float32Array,
+    medianTorsoLength: number,
+): FrameRange[] {
     const torso = [joints.leftShoulder, joints.rightShoulder, joints.leftHip, joints.rightHip];
-    const ranges = splitFrames(joints.nose.x.length, findJumpIndices(torso, torsoLength));
+    const jumpIndices = findJumpIndices(torso, torsoLengths, medianTorsoLength);
+    const ranges = splitFrames(torsoLengths.length, jumpIndices);
     const dancerRange = findMaxBy(ranges, getRangeLength);
+    const hasOtherSize = (range: FrameRange): boolean =>
+        isSizeJump(
+            computeRangeMedian(torsoLengths, range),
+            computeRangeMedian(torsoLengths, dancerRange),
+        );
+    const hasOtherPosition = (range: FrameRange): boolean =>
+        torso.some(
+            (joint) =>
+                computeMedianDistance(joint, range, dancerRange) >
+                MIN_JUMP_DISPLACEMENT * medianTorsoLength,
+        );
 
-    return ranges.filter(
-        (range) =>
-            getRangeLength(range) <= MAX_OTHER_PERSON_FRAME_COUNT &&
-            torso.some(
-                (joint) =>
-                    getMedianDistance(joint, range, dancerRange) >
-                    MIN_JUMP_DISPLACEMENT * torsoLength,
-            ),
-    );
+    return ranges
+        .filter((range) => getRangeLength(range) <= MAX_OTHER_PERSON_FRAME_COUNT)
+        .filter((range) => hasOtherSize(range) || hasOtherPosition(range));
 }

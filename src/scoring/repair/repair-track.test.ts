@@ -81,11 +81,14 @@ describe('side swaps', () => {
         expect(scoreFaultRange(swapSides(dance, FAULT_RANGE))).toBe(100);
     });
 
-    test('undoes a swap of the knees and ankles only', () => {
+    test.each([
+        ['knees and ankles', /Knee|Ankle/],
+        ['elbows and wrists', /Elbow|Wrist/],
+    ])('undoes a swap of the %s only', (_, namePattern) => {
         const mine = mapJoints(
             dance,
             (joint, name, { joints }) =>
-                /Knee|Ankle/.test(name) ? joints[getOppositeName(name)] : joint,
+                namePattern.test(name) ? joints[getOppositeName(name)] : joint,
             FAULT_RANGE,
         );
 
@@ -113,6 +116,10 @@ describe('jumps to another person', () => {
 
     test("leaves the other person's frames unscored", () => {
         expect(scoreFaultRange(mine)).toBeNull();
+    });
+
+    test('leaves a smaller person right behind the dancer unscored', () => {
+        expect(scoreFaultRange(moveDancer(dance, { scale: 0.5, ...FAULT_RANGE }))).toBeNull();
     });
 
     test("scores the dancer's frames on both sides", () => {
@@ -152,6 +159,16 @@ describe('walks', () => {
         ['to the phone, framed from the waist up', removeLowerBody(addWalk(faultyDance, 20_000))],
     ])('the biggest gap is not the walk %s', (_, mine) => {
         expect(scoreTracks(dance, mine).worstTMs).toBe(6000);
+    });
+
+    test('leaves the first step of a slow walk to the phone unscored', () => {
+        const mine = mapJoints(dance, ({ x, y, c }, _, { tMs }) => {
+            const scale = 1 + (Math.max(tMs - 16_000, 0) / 4000) ** 2;
+
+            return { x: 0.5 + (x - 0.5) * scale, y: 0.5 + (y - 0.5) * scale, c };
+        });
+
+        expect(getScoresAt(scoreTracks(dance, mine).series, 16_300).overall).toBeNull();
     });
 
     test('scores a move towards the camera in the middle of the dance', () => {

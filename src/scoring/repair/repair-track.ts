@@ -57,7 +57,9 @@ export function* repairTrack(track: PoseTrack): Task<RepairedTrack> {
         yield;
         changedIndices.push(...repairGlitches(joints, jointName, torsoLength));
     }
-    for (const range of findOtherPersonRanges(joints, torsoLength)) {
+    yield;
+    // The lengths are measured again, because a repaired glitch of a shoulder is no change of size.
+    for (const range of findOtherPersonRanges(joints, computeTorsoLengths(joints), torsoLength)) {
         clearFrames(joints, range);
         changedIndices.push(...listFrameIndices(range));
     }

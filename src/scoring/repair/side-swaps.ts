@@ -14,6 +14,7 @@ import {
 export const SWAP_GROUPS: JointName[][] = [
     ['leftShoulder', 'leftElbow', 'leftWrist', 'leftHip', 'leftKnee', 'leftAnkle'],
     ['leftShoulder', 'leftElbow', 'leftWrist'],
+    ['leftElbow', 'leftWrist'],
     ['leftHip', 'leftKnee', 'leftAnkle'],
     ['leftKnee', 'leftAnkle'],
 ];

@@ -7,8 +7,9 @@ const MIN_SIZE_RATIO = 0.6;
 const MIN_WALK_FRAME_COUNT = 3;
 /** This many frames of ordinary size end the walk. */
 const MAX_ORDINARY_FRAME_COUNT = 5;
-/** The last steps of a walk change the size ratio by at least MIN_STEP_CHANGE in STEP_FRAME_COUNT. */
-const STEP_FRAME_COUNT = 3;
+/** One step of a walk indoors, at 100 steps a minute. */
+const STEP_FRAME_COUNT = 6;
+/** Each step of a walk changes the size ratio by at least this. */
 const MIN_STEP_CHANGE = 0.03;
 
 function countLeadingWalkFrames(sizeRatios: Float32Array): number {
