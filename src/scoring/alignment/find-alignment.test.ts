@@ -76,6 +76,16 @@ describe('offset', () => {
         },
     );
 
+    test('finds 2 s that begin in the middle of a slow move', () => {
+        const createSlowExcerpt = (startMs: number, durationMs: number) =>
+            createDanceTrack({ durationMs, getDanceTimeMs: (tMs) => (tMs + startMs) / 8 });
+
+        expectAlignedAt(
+            alignTracks(createSlowExcerpt(0, 20_000), createSlowExcerpt(11_000, 2000)),
+            -11_000,
+        );
+    });
+
     test('finds an offset between frames', () => {
         expectAlignedAt(alignTracks(dance, createExcerpt(1234, 20_000)), -1234, 10);
     });
@@ -169,6 +179,14 @@ describe('no match', () => {
         ],
         ['a dance and standing still', dance, still],
         ['a held pose and a dance', still, dance],
+        [
+            'a 2 s pose and a dance that pauses in it',
+            createStillTrack({ durationMs: 2000 }),
+            createDanceTrack({
+                durationMs: 20_000,
+                getDanceTimeMs: (tMs) => Math.max(tMs - 2000, 0),
+            }),
+        ],
         ['a dance and an empty room', dance, removeJoints(dance, {})],
         ['a dance and a single frame', dance, createExcerpt(0, 100)],
         ['a dance and no frames', dance, createExcerpt(0, 0)],
@@ -216,6 +234,23 @@ describe('held poses', () => {
         const mine = rotateJoint(pose, { jointName: 'leftHip', angleDeg: -60, endMs: 1000 });
 
         expect(alignTracks(reference, mine).isAligned).toBe(true);
+    });
+
+    test('finds a pose that starts 5 s into a recording longer than the reference', () => {
+        const mine = rotateJoint(createStillTrack({ durationMs: 12_000 }), {
+            jointName: 'torso',
+            angleDeg: 70,
+            endMs: 5000,
+        });
+
+        expectAlignedAt(alignTracks(createStillTrack({ durationMs: 4000 }), mine), 5000, 300);
+    });
+
+    test('ignores the pose during the lead-in of a section', () => {
+        const mine = rotateJoint(pose, { jointName: 'torso', angleDeg: 70, endMs: 5000 });
+        const section = { startMs: 5000, endMs: 8000 };
+
+        expectAlignedAt(alignTracks(reference, mine, { section }), 0, 0);
     });
 
     test('detects the mirrored pose', () => {

@@ -5,16 +5,13 @@ import type { PreparedTrack } from '../prepare-track';
 import type { Task } from '../task';
 import type { Alignment, TimeRange } from '../types';
 import { type Match, MIN_CONFIDENCE } from './confidence';
-import { isHeldPose, matchHeldPose } from './held-pose';
+import { listContainedOffsetsMs, matchHeldPose } from './held-pose';
 import { matchMovement } from './movement-match';
 
 /** A section is danced along with the reference, so weaker evidence confirms its offset. */
 const MIN_SECTION_CONFIDENCE = 1.2;
 /** Above what the detector's jitter on two motionless people reaches by chance. */
 const CERTAIN_MOVEMENT_CONFIDENCE = 2 * MIN_CONFIDENCE;
-const REFERENCE_OUT_OF_POSE_FRACTION = 0.03;
-/** The learner has to get into the pose, and may lose it for a moment. */
-const MINE_OUT_OF_POSE_FRACTION = 0.2;
 const SECTION_SEARCH_FRAME_COUNT = 1.5 * SAMPLE_FPS;
 
 export interface AlignmentOptions {
@@ -85,18 +82,19 @@ function* findMatch(
     }
 
     const { expectedOffsetMs, section } = options;
-    const mineSection = section && {
-        startMs: section.startMs + expectedOffsetMs,
-        endMs: section.endMs + expectedOffsetMs,
-    };
     const referenceRange = getSearchedRange(reference, section);
-    const areBothHeld =
-        (yield* isHeldPose(reference, referenceRange, REFERENCE_OUT_OF_POSE_FRACTION)) &&
-        (yield* isHeldPose(mine, getSearchedRange(mine, mineSection), MINE_OUT_OF_POSE_FRACTION));
+    const otherOffsetsMs = section
+        ? []
+        : listContainedOffsetsMs(referenceRange, getSearchedRange(mine));
+    const poseMatch = yield* matchHeldPose(
+        reference,
+        mine,
+        referenceRange,
+        expectedOffsetMs,
+        otherOffsetsMs,
+    );
 
-    return areBothHeld
-        ? matchHeldPose(reference.directions, mine.directions, expectedOffsetMs)
-        : movementMatch;
+    return poseMatch ?? movementMatch;
 }
 
 /** Finds the offset and mirror state under which the two videos show the same movement or pose. */

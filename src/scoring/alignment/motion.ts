@@ -1,10 +1,14 @@
 import { type Directions, SEGMENT_NAMES, type SegmentName } from '../directions';
-import { DEGREES_PER_RADIAN } from '../math';
+import { clamp, computeMean, DEGREES_PER_RADIAN, wrapAngle } from '../math';
 import { getOppositeName } from '../sides';
 import type { Task } from '../task';
 
 /** Weight of each new frame in a segment's moving mean, which gives it a memory of about 0.5 s. */
 const SMOOTHING_FACTOR = 0.2;
+/** The mean of this many frames leads a steady rotation by as much as the moving mean trails it. */
+const EXTRAPOLATION_FRAME_COUNT = 2 / SMOOTHING_FACTOR;
+/** Faster movement changes direction too often to be extrapolated. */
+const MAX_EXTRAPOLATION_DEG = 5;
 /** Deviations beyond this length (about 14°) saturate, so that no single limb dominates. */
 const SATURATION_LENGTH = 0.25;
 /** A segment visible in less than this share of a video's usable frames is left out of both. */
@@ -53,6 +57,22 @@ export function* findSharedSegments(reference: Directions, mine: Directions): Ta
     );
 }
 
+/**
+ * Estimates the moving mean before the first frame by continuing the first movement backwards.
+ * Starting from the first direction would make a clip that begins in mid-move look late.
+ */
+function estimateInitialMeanDeg(directionsDeg: Float32Array): number {
+    const startIndex = directionsDeg.findIndex(Number.isFinite);
+    const firstDeg = directionsDeg[startIndex];
+    const rotationsDeg = directionsDeg
+        .subarray(startIndex, startIndex + EXTRAPOLATION_FRAME_COUNT)
+        .map((directionDeg) => wrapAngle(directionDeg - firstDeg));
+
+    return (
+        firstDeg - clamp(computeMean(rotationsDeg), -MAX_EXTRAPOLATION_DEG, MAX_EXTRAPOLATION_DEG)
+    );
+}
+
 /** Appends the deviation of a segment's unit vector from its own moving mean to `motion`. */
 function addChannel(
     { channels, energies, visibilities }: Motion,
@@ -60,9 +80,9 @@ function addChannel(
 ): void {
     const x = new Float32Array(directionsDeg.length);
     const y = new Float32Array(directionsDeg.length);
-    const firstRad = (directionsDeg.find(Number.isFinite) ?? 0) / DEGREES_PER_RADIAN;
-    let meanX = Math.sin(firstRad);
-    let meanY = Math.cos(firstRad);
+    const initialRad = estimateInitialMeanDeg(directionsDeg) / DEGREES_PER_RADIAN;
+    let meanX = Math.sin(initialRad);
+    let meanY = Math.cos(initialRad);
 
     directionsDeg.forEach((directionDeg, index) => {
         const deviationX = Math.sin(directionDeg / DEGREES_PER_RADIAN) - meanX;
