@@ -1,11 +1,13 @@
 import { findCorrections, isCleanComparison } from '.';
 import { compareTracks, type JointName, type PoseTrack, type Sync } from '..';
 import {
+    addJitter,
     createDanceTrack,
     createStillTrack,
     getFrames,
     getPreparedTrack,
     mapJoints,
+    moveDancer,
     removeJoints,
     rotateJoint,
     shiftTrack,
@@ -91,6 +93,28 @@ describe('choice of moments', () => {
             { part: 'rightLeg', score: 50 },
             { part: 'rightArm', score: 60 },
         ]);
+    });
+
+    test('orders equal part scores by the overall score', () => {
+        const mine = addFaults(
+            STILL_TRACK,
+            ['leftElbow', 60, 1000],
+            ['rightKnee', 60, 9000],
+            ['rightElbow', 30, 9000],
+        );
+
+        expect(reviewTracks(STILL_TRACK, mine).corrections).toMatchObject([
+            { part: 'rightLeg', score: 50 },
+            { part: 'leftArm', score: 50 },
+        ]);
+    });
+
+    test('does not call detector jitter on a held pose late or early', () => {
+        const distantTrack = moveDancer(STILL_TRACK, { scale: 0.8 });
+
+        expect(
+            reviewTracks(addJitter(distantTrack, 1), addJitter(distantTrack, 2)).corrections,
+        ).toEqual([]);
     });
 
     test('reports only the worse of two simultaneous faults', () => {

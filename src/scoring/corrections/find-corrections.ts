@@ -22,6 +22,9 @@ const MIN_REPEAT_SEPARATION_MS = 3000;
 /** Repeated advice gives way to different advice that scores up to this much higher. */
 const REPEAT_PENALTY = 15;
 
+/** Advice names both limbs only when the other one's fault is at least this fraction as large. */
+const MIN_BILATERAL_RATIO = 0.5;
+
 function findTimingCorrection(
     pair: TrackPair,
     { part, frameIndex, score }: WeakMoment,
@@ -53,7 +56,9 @@ function findShapeCorrection(
     const isBilateral =
         part !== 'torso' &&
         findShapeFaults(pair, getOppositeName(part), frameIndex).some(
-            (oppositeFault) => oppositeFault.correctionType === correctionType,
+            (oppositeFault) =>
+                oppositeFault.correctionType === correctionType &&
+                oppositeFault.priority >= MIN_BILATERAL_RATIO * fault.priority,
         );
 
     return { tMs, part, correctionType, isBilateral, score, shiftMs: null };

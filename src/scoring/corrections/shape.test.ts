@@ -113,6 +113,17 @@ test('corrects the upper arm when the forearm already points the right way', () 
     expect(findCorrection(reference, mine)?.correctionType).toBe('raiseArm');
 });
 
+test('names one arm when the other is only slightly too low', () => {
+    const reference = createPose({ leftShoulder: 130, rightShoulder: -130 });
+    const mine = createPose({ leftShoulder: 40, rightShoulder: -110 });
+
+    expect(findCorrection(reference, mine)).toMatchObject({
+        part: 'leftArm',
+        correctionType: 'raiseArm',
+        isBilateral: false,
+    });
+});
+
 test('asks for both knees to bend in a shallow squat', () => {
     const reference = createPose({ leftHip: 40, leftKnee: -80, rightHip: -40, rightKnee: 80 });
     const mine = createPose({ leftHip: 15, leftKnee: -30, rightHip: -15, rightKnee: 30 });

@@ -20,7 +20,7 @@ const MIN_SHOWN_GAIN_RATIO = 0.9;
 /** Net change over total change in a window, which is 1 when every frame has the same sign. */
 const MIN_CONSISTENCY = 0.8;
 
-export interface ShapeFault {
+interface ShapeFault {
     correctionType: ShapeCorrectionType;
     /** A reference frame in which the correction clearly applies. */
     frameIndex: number;

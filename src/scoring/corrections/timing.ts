@@ -16,6 +16,9 @@ const MAX_BODY_RESIDUAL_RATIO = 0.7;
 /** One limb can be late on its own, but only a near-exact fit shows it. */
 const MAX_LONE_PART_RESIDUAL_RATIO = 0.15;
 
+/** The best of FRAME_SHIFTS removes up to this much of a part's error from detector jitter alone. */
+const MAX_CHANCE_GAIN_DEG = 5;
+
 /** Returns the mean absolute angle difference of `parts`; NaN when too little is measured. */
 function computeMeanError(differences: Angles, parts: readonly PartName[]): number {
     let sumDeg = 0;
@@ -48,9 +51,11 @@ export function findTimeShiftMs(
 
     for (const frameShift of FRAME_SHIFTS) {
         const { angles } = computeWindowDifferences(pair, frameIndices, frameShift);
-        const partRatio = computeMeanError(angles, [part]) / partErrorDeg;
+        const residualDeg = computeMeanError(angles, [part]);
+        const partRatio = residualDeg / partErrorDeg;
+        const gainDeg = partErrorDeg - residualDeg;
 
-        if (partRatio <= MAX_PART_RESIDUAL_RATIO) {
+        if (partRatio <= MAX_PART_RESIDUAL_RATIO && gainDeg > MAX_CHANCE_GAIN_DEG) {
             const bodyRatio = computeMeanError(angles, PART_NAMES) / bodyErrorDeg;
             const isExplained =
                 bodyRatio <= MAX_BODY_RESIDUAL_RATIO || partRatio <= MAX_LONE_PART_RESIDUAL_RATIO;

@@ -32,7 +32,7 @@ export type ShapeCorrectionType =
     | 'raiseLeftShoulder'
     | 'raiseRightShoulder';
 
-export type TimingCorrectionType = 'late' | 'early';
+type TimingCorrectionType = 'late' | 'early';
 
 export type CorrectionType = ShapeCorrectionType | TimingCorrectionType;
 

@@ -78,10 +78,17 @@ function findPartWeakMoments(part: PartName, scores: Float32Array): WeakMoment[]
     return moments;
 }
 
-/** Returns the weak moments of every part, worst first. They may overlap in time. */
+/**
+ * Returns the weak moments of every part, worst first. They may overlap in time. Part scores are
+ * clamped at 0 and often tie there, so the overall score orders equal ones.
+ */
 export function findWeakMoments({ series }: Comparison): WeakMoment[] {
+    const overallScores = computeWindowScores(series.overall);
+
     return PARTS_BY_PRIORITY.flatMap((part) => findPartWeakMoments(part, series[part])).sort(
-        (first, second) => first.score - second.score,
+        (first, second) =>
+            first.score - second.score ||
+            overallScores[first.frameIndex] - overallScores[second.frameIndex],
     );
 }
 
