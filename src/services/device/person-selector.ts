@@ -15,8 +15,8 @@ const SWITCH_DELAY_MS = 1000;
 /** Lengths are in frame heights. */
 interface Body {
     joints: Joints;
-    centreX: number;
-    centreY: number;
+    centerX: number;
+    centerY: number;
     size: number;
     /** `size`, reduced by up to half towards the left and right edges. */
     prominence: number;
@@ -45,18 +45,18 @@ function measureBodies({ bodies, aspectRatio }: FrameDetection): Body[] {
 
             const xValues = points.map(({ x }) => x * aspectRatio);
             const yValues = points.map(({ y }) => y);
-            const centreX = getMean(xValues);
+            const centerX = getMean(xValues);
             const size = Math.max(getExtent(xValues), getExtent(yValues));
-            const prominence = size * (1 - Math.abs(centreX / aspectRatio - 0.5));
+            const prominence = size * (1 - Math.abs(centerX / aspectRatio - 0.5));
 
-            return { joints, centreX, centreY: getMean(yValues), size, prominence };
+            return { joints, centerX, centerY: getMean(yValues), size, prominence };
         })
         .sort((first, second) => second.prominence - first.prominence);
 }
 
 function findSamePerson(previousBody: Body, bodies: Body[]): Body | undefined {
-    const getDistance = ({ centreX, centreY }: Body): number =>
-        Math.hypot(centreX - previousBody.centreX, centreY - previousBody.centreY);
+    const getDistance = ({ centerX, centerY }: Body): number =>
+        Math.hypot(centerX - previousBody.centerX, centerY - previousBody.centerY);
 
     return bodies
         .filter(
