@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { FC, ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FC, ReactElement, RefAttributes } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
@@ -10,7 +10,9 @@ const styles = StyleSheet.create((theme) => ({
 const Separator: FC = () => <View style={styles.separator} />;
 
 /** A recycled list with the screen's gutter and the gap between cards. */
-export const List = <Item,>(listProps: FlashListProps<Item>): ReactElement => {
+export const List = <Item,>(
+    listProps: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>,
+): ReactElement => {
     const { theme } = useUnistyles();
 
     return (
