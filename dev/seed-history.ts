@@ -55,9 +55,7 @@ export async function seedHistory(services: Services): Promise<void> {
                 coverageRatio: index % 4 === 2 ? 0.3 : 1,
                 worstTMs: 12_000,
                 worstPart: 'leftArm',
-                createdAt: dayjs()
-                    .subtract(index * 23, 'hour')
-                    .toISOString(),
+                createdAt: dayjs().subtract(index, 'day').toISOString(),
             });
         }
     }

@@ -57,3 +57,11 @@ test('fits a 360 × 640 screen with the delay slider showing', async ({ page, pr
 
     await expect(preview.getControl('Jump to biggest gap')).toBeInViewport({ ratio: 1 });
 });
+
+test('gives the videos over 40% of the height of a 360 × 640 screen', async ({ page }) => {
+    const pane = page.getByTestId('pane-content').first();
+
+    await page.setViewportSize({ width: 360, height: 640 });
+
+    await expect.poll(async () => (await pane.boundingBox())?.height).toBeGreaterThan(256);
+});

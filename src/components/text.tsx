@@ -2,10 +2,7 @@ import type { FC } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import type { ColorName, TextVariant } from '@/theme';
-
-const MAX_FONT_SCALE = 2;
-const MAX_COMPACT_FONT_SCALE = 1.25;
+import { type ColorName, MAX_FONT_SCALES, type TextVariant } from '@/theme';
 
 interface TextProps extends NativeTextProps {
     variant?: TextVariant;
@@ -15,6 +12,8 @@ interface TextProps extends NativeTextProps {
     isNumeric?: boolean;
     /** For text in a control of fixed size: one line, with limited font scaling. */
     isCompact?: boolean;
+    /** For text that wraps in a narrow column: limits font scaling. */
+    isNarrow?: boolean;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -29,16 +28,18 @@ export const Text: FC<TextProps> = ({
     isCentered,
     isNumeric,
     isCompact,
+    isNarrow,
     style,
     ...textProps
 }) => {
     // React sets the colour. Unistyles' native update would go stale, because the two themes
     // swap the values of `text` and `onPrimary`, and React then sees no change between them.
     const { theme } = useUnistyles();
+    const maxWrappedFontScale = isNarrow ? MAX_FONT_SCALES.narrow : MAX_FONT_SCALES.default;
 
     return (
         <NativeText
-            maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+            maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALES.compact : maxWrappedFontScale}
             numberOfLines={isCompact ? 1 : undefined}
             style={[
                 styles.text(variant),

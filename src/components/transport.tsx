@@ -4,11 +4,13 @@ import { useStore } from 'zustand';
 
 import { t } from '@/locale';
 import type { PlaybackController } from '@/playback/playback-controller';
+import { MIN_TOUCH_SIZE } from '@/theme';
 
 import { IconButton } from './buttons/icon-button';
 import { ToggleButton } from './buttons/toggle-button';
 import { SpeedControl } from './controls/speed-control';
 import { Column, Row } from './layout/stacks';
+import { useIsShortWindow } from './use-is-short-window';
 
 interface TransportProps {
     controller: PlaybackController;
@@ -26,9 +28,10 @@ export const Transport: FC<TransportProps> = ({ controller, viewButton, speedAcc
     const isPlaying = useStore(controller.store, (state) => state.isPlaying);
     const speed = useStore(controller.store, (state) => state.speed);
     const loop = useStore(controller.store, (state) => state.loop);
+    const isShortWindow = useIsShortWindow();
 
     return (
-        <Column gap={2}>
+        <Column gap={isShortWindow ? 1.5 : 2}>
             <Row style={styles.buttons}>
                 <ToggleButton
                     icon="loop"
@@ -46,7 +49,7 @@ export const Transport: FC<TransportProps> = ({ controller, viewButton, speedAcc
                     icon={isPlaying ? 'pause' : 'play'}
                     label={t(isPlaying ? 'playback.pause' : 'playback.play')}
                     variant="primary"
-                    size={56}
+                    size={isShortWindow ? MIN_TOUCH_SIZE : 56}
                     onPress={() => (isPlaying ? controller.pause() : controller.play())}
                 />
                 <IconButton

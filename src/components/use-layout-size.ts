@@ -6,9 +6,11 @@ export interface Size {
     height: number;
 }
 
-/** Returns a view's size, zero until it is laid out, and the `onLayout` handler that measures it. */
-export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {
-    const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+/** Returns a view's size, `initialSize` until it is laid out, and the `onLayout` that measures it. */
+export function useLayoutSize(
+    initialSize: Size = { width: 0, height: 0 },
+): [Size, (event: LayoutChangeEvent) => void] {
+    const [size, setSize] = useState(initialSize);
 
     return [size, (event) => setSize(event.nativeEvent.layout)];
 }

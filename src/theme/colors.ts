@@ -19,6 +19,7 @@ export const darkColors = {
     videoScrim: 'rgba(10, 10, 10, 0.72)',
     videoDim: 'rgba(10, 10, 10, 0.35)',
     videoBackground: '#0a0a0a',
+    letterbox: '#262626',
     onVideo: '#ffffff',
     green: '#4ade80',
     blue: '#38bdf8',

@@ -4,7 +4,7 @@ import { darkColors, lightColors } from './colors';
 import { typography } from './typography';
 
 export { type ColorName, darkColors } from './colors';
-export { fontAssets, type TextVariant } from './typography';
+export { fontAssets, MAX_FONT_SCALES, type TextVariant } from './typography';
 
 export const MIN_TOUCH_SIZE = 44;
 export const TRANSITION_DURATION_MS = 200;

@@ -29,4 +29,13 @@ export const typography = {
     caption: { fontFamily: 'Inter400', fontSize: 12, lineHeight: 16 },
 };
 
+/** Limits on the system's text size. */
+export const MAX_FONT_SCALES = {
+    default: 2,
+    /** In a narrow column or over a video, where a larger size breaks words or hides the picture. */
+    narrow: 1.5,
+    /** In a control of fixed size. */
+    compact: 1.25,
+};
+
 export type TextVariant = keyof typeof typography;

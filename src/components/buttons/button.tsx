@@ -29,7 +29,12 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         backgroundColor: fill ? theme.colors[fill] : 'transparent',
     }),
-    recordDot: { width: 14, height: 14, borderRadius: 7, backgroundColor: theme.colors.record },
+    recordDot: (isDisabled: boolean) => ({
+        width: 14,
+        height: 14,
+        borderRadius: 7,
+        backgroundColor: isDisabled ? theme.colors.disabledText : theme.colors.record,
+    }),
 }));
 
 export const Button: FC<ButtonProps> = ({
@@ -44,7 +49,7 @@ export const Button: FC<ButtonProps> = ({
 
     return (
         <Pressable style={styles.button(fill, isSmall)} disabled={isDisabled} {...pressableProps}>
-            {icon === 'record' && <View style={styles.recordDot} />}
+            {icon === 'record' && <View style={styles.recordDot(isDisabled)} />}
             {icon && icon !== 'record' && <Icon name={icon} size={20} color={content} />}
             <Text variant={isSmall ? 'smallLabel' : 'label'} color={content} isCompact>
                 {label}

@@ -16,7 +16,7 @@ export interface OptionGroupProps<Value> {
     onChange: (value: Value) => void;
 }
 
-interface OptionButtonProps extends Pick<PressableProps, 'style' | 'children'> {
+interface OptionButtonProps extends Pick<PressableProps, 'style' | 'children' | 'onLayout'> {
     isSelected: boolean;
     onSelect: () => void;
 }

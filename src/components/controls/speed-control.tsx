@@ -22,7 +22,7 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors[color],
     }),
-    segment: { flex: 1, minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 3 },
+    segment: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 3 },
     thumb: (isSelected: boolean) => ({
         flex: 1,
         alignItems: 'center',

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { MIN_TOUCH_SIZE, type TextVariant, TRANSITION_DURATION_MS } from '@/theme';
+import { MIN_TOUCH_SIZE, TRANSITION_DURATION_MS } from '@/theme';
 
 import { Pressable } from '../pressable';
 import { Text } from '../text';
@@ -15,7 +15,8 @@ const TRACK_PADDING = 3;
 
 interface SwitchRowProps {
     label: string;
-    labelVariant?: TextVariant;
+    /** For a row of fixed size: a smaller label on one line. */
+    isCompact?: boolean;
     isOn: boolean;
     onChange: (isOn: boolean) => void;
 }
@@ -44,12 +45,7 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 /** A label and a switch that form one touch target. */
-export const SwitchRow: FC<SwitchRowProps> = ({
-    label,
-    labelVariant = 'rowLabel',
-    isOn,
-    onChange,
-}) => {
+export const SwitchRow: FC<SwitchRowProps> = ({ label, isCompact, isOn, onChange }) => {
     const thumbStyle = useAnimatedStyle(() => ({
         transform: [
             {
@@ -70,7 +66,7 @@ export const SwitchRow: FC<SwitchRowProps> = ({
                 onChange(!isOn);
             }}
         >
-            <Text variant={labelVariant} isCompact>
+            <Text variant={isCompact ? 'smallLabel' : 'rowLabel'} isCompact={isCompact}>
                 {label}
             </Text>
             <View style={styles.track(isOn)}>

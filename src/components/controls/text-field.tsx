@@ -2,6 +2,8 @@ import type { FC } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { MAX_FONT_SCALES } from '@/theme';
+
 import { Icon, type IconName } from '../icon';
 
 interface TextFieldProps extends TextInputProps {
@@ -19,6 +21,7 @@ const styles = StyleSheet.create((theme) => ({
     },
     input: {
         flex: 1,
+        minWidth: 0,
         minHeight: theme.spacing(14),
         fontFamily: theme.typography.body.fontFamily,
         fontSize: theme.typography.body.fontSize,
@@ -36,6 +39,7 @@ export const TextField: FC<TextFieldProps> = ({ icon, ...inputProps }) => {
             <Icon name={icon} size={20} color="secondaryText" />
             <TextInput
                 style={styles.input}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.narrow}
                 placeholderTextColor={theme.colors.secondaryText}
                 selectionColor={theme.colors.accentText}
                 {...inputProps}

@@ -12,7 +12,7 @@ const styles = StyleSheet.create((theme) => ({
 export const PrivacyNote: FC<{ text: string }> = ({ text }) => (
     <Row gap={1.5} style={styles.note}>
         <Icon name="lock" size={16} color="secondaryText" />
-        <Text variant="smallBody" color="secondaryText">
+        <Text variant="smallBody" color="secondaryText" isCompact>
             {text}
         </Text>
     </Row>

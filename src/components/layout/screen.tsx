@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Column } from './stacks';
+import { useIsShortWindow } from '../use-is-short-window';
 
 interface ScrollContentProps extends PropsWithChildren {
     /** In spacing units. */
@@ -17,7 +18,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
         backgroundColor: theme.colors.background,
     },
     scrollContent: { flexGrow: 1, paddingHorizontal: theme.gutter, paddingBottom: theme.gutter },
-    footer: { paddingHorizontal: theme.gutter, paddingTop: theme.spacing(2) },
+    footer: (gap: number) => ({ paddingHorizontal: theme.gutter, paddingTop: theme.spacing(gap) }),
 }));
 
 /** A full screen outside the tabs, inside the safe area. */
@@ -37,8 +38,12 @@ export const ScrollContent: FC<ScrollContentProps> = ({ gap = 3, children }) => 
     </ScrollView>
 );
 
-export const ScreenFooter: FC<PropsWithChildren> = ({ children }) => (
-    <Column gap={2} style={styles.footer}>
-        {children}
-    </Column>
-);
+export const ScreenFooter: FC<PropsWithChildren> = ({ children }) => {
+    const gap = useIsShortWindow() ? 1.5 : 2;
+
+    return (
+        <Column gap={gap} style={styles.footer(gap)}>
+            {children}
+        </Column>
+    );
+};

@@ -28,7 +28,7 @@ const styles = StyleSheet.create((theme) => ({
 export const SheetOption: FC<SheetOptionProps> = ({ icon, label, ...pressableProps }) => (
     <Pressable style={styles.option} {...pressableProps}>
         <IconTile name={icon} />
-        <Text variant="label" color={pressableProps.disabled ? 'secondaryText' : 'text'}>
+        <Text variant="label" color={pressableProps.disabled ? 'secondaryText' : 'text'} isNarrow>
             {label}
         </Text>
         <Spacer />

@@ -31,6 +31,10 @@ const styles = StyleSheet.create((theme, runtime) => ({
         borderTopLeftRadius: theme.radius.card,
         borderTopRightRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
+        // Without a backdrop, only this separates the sheet from the cards behind it.
+        outlineWidth: 1,
+        outlineStyle: 'solid',
+        outlineColor: theme.colors.track,
     },
     heading: { paddingLeft: theme.spacing(1) },
 }));

@@ -11,10 +11,10 @@ interface TitleBlockProps {
 /** The text of a list row. It takes the width that the row's other content leaves. */
 export const TitleBlock: FC<TitleBlockProps> = ({ title, subtitle }) => (
     <Column isFlexible>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" isNarrow numberOfLines={3}>
             {title}
         </Text>
-        <Text variant="smallBody" color="secondaryText" numberOfLines={2}>
+        <Text variant="smallBody" color="secondaryText" isNarrow numberOfLines={2}>
             {subtitle}
         </Text>
     </Column>

@@ -8,7 +8,19 @@ import { ProgressBar } from '../feedback/progress-bar';
 import { Column, Row } from '../layout/stacks';
 import { Text } from '../text';
 
-const PartScore: FC<{ part: PartName; score: Score }> = ({ part, score }) => {
+interface PartScoreProps {
+    part: PartName;
+    score: Score;
+    allowFontScaling: boolean;
+}
+
+interface PartScoreRowProps {
+    parts: PartScores;
+    /** False where the row is too narrow for an enlarged "100". */
+    allowFontScaling?: boolean;
+}
+
+const PartScore: FC<PartScoreProps> = ({ part, score, allowFontScaling }) => {
     const band = getScoreBand(score);
 
     return (
@@ -19,7 +31,12 @@ const PartScore: FC<{ part: PartName; score: Score }> = ({ part, score }) => {
             role="img"
             aria-label={describeScore(t(`scores.parts.${part}`), score)}
         >
-            <Text variant="caption" color="secondaryText" isCompact maxFontSizeMultiplier={1.1}>
+            <Text
+                variant="caption"
+                color="secondaryText"
+                isCompact
+                allowFontScaling={allowFontScaling}
+            >
                 {t(`scores.shortParts.${part}`)}
             </Text>
             <Text
@@ -27,6 +44,7 @@ const PartScore: FC<{ part: PartName; score: Score }> = ({ part, score }) => {
                 color={band === 'red' ? 'destructive' : 'text'}
                 isNumeric
                 isCompact
+                allowFontScaling={allowFontScaling}
             >
                 {formatScore(score)}
             </Text>
@@ -35,10 +53,15 @@ const PartScore: FC<{ part: PartName; score: Score }> = ({ part, score }) => {
     );
 };
 
-export const PartScoreRow: FC<{ parts: PartScores }> = ({ parts }) => (
-    <Row gap={2}>
+export const PartScoreRow: FC<PartScoreRowProps> = ({ parts, allowFontScaling = true }) => (
+    <Row gap={1.5}>
         {PART_NAMES.map((part) => (
-            <PartScore key={part} part={part} score={parts[part]} />
+            <PartScore
+                key={part}
+                part={part}
+                score={parts[part]}
+                allowFontScaling={allowFontScaling}
+            />
         ))}
     </Row>
 );

@@ -69,7 +69,7 @@ export const Timeline: FC<TimelineProps> = ({ controller, timeMs, durationMs, co
     }
 
     return (
-        <Column gap={1}>
+        <Column gap={0.5}>
             <TimeLabels
                 controller={controller}
                 durationMs={durationMs}

@@ -29,7 +29,7 @@ const styles = StyleSheet.create((theme) => ({
         flex: 1,
         overflow: 'hidden',
         borderRadius: theme.radius[radius],
-        backgroundColor: theme.colors.raised,
+        backgroundColor: theme.colors.letterbox,
     }),
     content: (isMirrored: boolean) => ({
         ...StyleSheet.absoluteFillObject,

@@ -33,3 +33,12 @@ test('gives the dancers of a landscape and a portrait video the same height', ()
 test('leaves no gap beside a dancer at the edge of the frame', () => {
     expect(computeVideoLayout(PANE, LANDSCAPE, { x: 0, y: 0, width: 0.1, height: 1 }).left).toBe(0);
 });
+
+test('crops a tenth of the width rather than letterboxing', () => {
+    expect(computeVideoLayout({ width: 180, height: 400 }, PORTRAIT, null)).toEqual({
+        left: -10,
+        top: 0,
+        width: 200,
+        height: 400,
+    });
+});

@@ -4,8 +4,9 @@ import type { Size } from '../use-layout-size';
 
 const WHOLE_FRAME: FrameRect = { x: 0, y: 0, width: 1, height: 1 };
 
-/** Share of the dancer's bounds, mostly margin, that may be cut off to avoid a letterbox. */
-const MAX_CROP_RATIO = 0.08;
+/** Shares of the dancer's bounds, mostly margin, that may be cut off to avoid a letterbox. */
+const MAX_WIDTH_CROP_RATIO = 0.12;
+const MAX_HEIGHT_CROP_RATIO = 0.08;
 
 /** Position and size of the whole video frame, relative to the pane that clips it. */
 export interface VideoLayout extends Size {
@@ -33,7 +34,8 @@ export function computeVideoLayout(
     const heightScale = pane.height / (bounds.height * video.height);
     const fitScale = Math.min(widthScale, heightScale);
     const coverScale = Math.max(pane.width / video.width, pane.height / video.height);
-    const canCoverPane = fitScale >= coverScale * (1 - MAX_CROP_RATIO);
+    const maxCropRatio = widthScale < heightScale ? MAX_WIDTH_CROP_RATIO : MAX_HEIGHT_CROP_RATIO;
+    const canCoverPane = fitScale >= coverScale * (1 - maxCropRatio);
     const scale = canCoverPane ? Math.max(coverScale, fitScale) : fitScale;
     const width = video.width * scale;
     const height = video.height * scale;

@@ -29,10 +29,10 @@ const AnalysisScreen: FC = () => {
             <ScrollContent gap={6}>
                 <Spacer />
                 <Column gap={1.5}>
-                    <Text variant="title" role="heading">
+                    <Text variant="title" role="heading" isCompact>
                         {t('analysis.title')}
                     </Text>
-                    <Text color="secondaryText" isNumeric>
+                    <Text color="secondaryText" isNumeric isNarrow>
                         {describeTimeLeft(progress)}
                     </Text>
                 </Column>

@@ -3,7 +3,7 @@ import type { FC } from 'react';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { Header } from '@/components/layout/header';
 import { List } from '@/components/layout/list';
-import { Screen } from '@/components/layout/screen';
+import { Screen, ScrollContent } from '@/components/layout/screen';
 import { useStoredVideos } from '@/hooks/use-videos';
 import { getMessage, t } from '@/locale';
 import { describeTotalSize } from '@/videos/descriptions';
@@ -22,7 +22,9 @@ const StorageScreen: FC = () => {
                 subtitle={videos && describeTotalSize(videos)}
             />
             {videos?.length === 0 ? (
-                <EmptyState icon="camera" {...getMessage('settings.storage.empty')} />
+                <ScrollContent>
+                    <EmptyState icon="camera" {...getMessage('settings.storage.empty')} />
+                </ScrollContent>
             ) : (
                 <List
                     data={videos}

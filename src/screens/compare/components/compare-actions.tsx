@@ -1,8 +1,10 @@
 import type { FC } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/buttons/button';
 import { Column, Row } from '@/components/layout/stacks';
+import { useIsShortWindow } from '@/components/use-is-short-window';
 import { useOpenRecording } from '@/hooks/use-open-recording';
 import { t } from '@/locale';
 import { getLoopSection } from '@/playback/loop-range';
@@ -20,6 +22,10 @@ export const CompareActions: FC<CompareActionsProps> = ({ active, controller }) 
     const openRecording = useOpenRecording(reference.id);
     const section = getLoopSection(useStore(controller.store, (state) => state.loop));
     const worstTMs = comparison?.worstTMs ?? null;
+    const isShortWindow = useIsShortWindow();
+    const { fontScale } = useWindowDimensions();
+    // With enlarged text, only the small buttons fit side by side.
+    const isSmall = isShortWindow || fontScale > 1;
 
     return (
         <Row gap={2}>
@@ -27,6 +33,7 @@ export const CompareActions: FC<CompareActionsProps> = ({ active, controller }) 
                 <Button
                     label={t('compare.jumpToGap')}
                     icon={section ? undefined : 'target'}
+                    isSmall={isSmall}
                     isDisabled={worstTMs === null}
                     onPress={() => worstTMs !== null && controller.playLoopAround(worstTMs)}
                 />
@@ -37,6 +44,7 @@ export const CompareActions: FC<CompareActionsProps> = ({ active, controller }) 
                     aria-label={t('recording.recordPart')}
                     icon="record"
                     variant="secondary"
+                    isSmall={isSmall}
                     onPress={() =>
                         openRecording({
                             section,

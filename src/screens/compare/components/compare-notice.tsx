@@ -12,7 +12,7 @@ import { t } from '@/locale';
 import { formatScoreChange } from '@/locale/format';
 import { findOutOfViewParts, type Score } from '@/scoring';
 import type { ActiveComparison } from '@/stores/comparison';
-import { MIN_TOUCH_SIZE, type TextVariant } from '@/theme';
+import type { TextVariant } from '@/theme';
 
 interface NoticeProps extends PropsWithChildren {
     text: string;
@@ -22,14 +22,12 @@ interface NoticeProps extends PropsWithChildren {
 
 const styles = StyleSheet.create((theme) => ({
     notice: {
-        minHeight: MIN_TOUCH_SIZE,
-        paddingVertical: theme.spacing(1),
+        padding: theme.spacing(1),
         paddingLeft: theme.spacing(3.5),
-        paddingRight: theme.spacing(2),
         borderRadius: theme.radius.large,
         backgroundColor: theme.colors.surface,
     },
-    text: { flex: 1 },
+    text: { flex: 1, paddingVertical: theme.spacing(1) },
 }));
 
 const Notice: FC<NoticeProps> = ({ text, icon = 'alert', textVariant = 'caption', children }) => (

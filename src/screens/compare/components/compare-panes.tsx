@@ -1,9 +1,10 @@
 import type { FC } from 'react';
 
 import { Row } from '@/components/layout/stacks';
+import { useIsShortWindow } from '@/components/use-is-short-window';
 import { VideoPane } from '@/components/video-pane';
 import { MusicButton } from '@/components/video-pane/music-button';
-import { PaneLabel } from '@/components/video-pane/pane-label';
+import { type PaneEdge, PaneLabel } from '@/components/video-pane/pane-label';
 import { ReferencePoseOverlay } from '@/components/video-pane/reference-pose-overlay';
 import { SkeletonOverlay } from '@/components/video-pane/skeleton-overlay';
 import type { Playback } from '@/hooks/use-playback';
@@ -12,6 +13,7 @@ import { useThumbnailSource } from '@/hooks/use-videos';
 import { t } from '@/locale';
 import { joinDetails } from '@/locale/format';
 import type { ActiveComparison } from '@/stores/comparison';
+import type { LoadedVideo } from '@/videos/load-video';
 
 import type { OverlayMode } from './overlay-button';
 import { PaneProblem } from './pane-problem';
@@ -23,10 +25,16 @@ interface ComparePanesProps {
     overlayMode: OverlayMode;
 }
 
+/** In a short pane, a label at the top would cover the dancer's head. */
+function useLabelEdge({ dancerBounds }: LoadedVideo): PaneEdge {
+    return useIsShortWindow() && dancerBounds ? 'bottom' : 'top';
+}
+
 const ReferencePane: FC<ComparePanesProps> = ({ active, playback, delayMs, overlayMode }) => {
     const { reference, sync, comparison } = active;
     const [player] = playback.players;
     const thumbnailSource = useThumbnailSource(reference.id);
+    const labelEdge = useLabelEdge(reference);
     const songToggle = useSongToggle();
 
     const overlay = overlayMode !== 'off' && reference.poses && (
@@ -48,7 +56,7 @@ const ReferencePane: FC<ComparePanesProps> = ({ active, playback, delayMs, overl
             picture={<player.View />}
             overlay={overlay}
         >
-            <PaneLabel label={t('videos.role.reference')} />
+            <PaneLabel label={t('videos.role.reference')} edge={labelEdge} />
             <PaneProblem problem={reference.problem} />
             {songToggle && <MusicButton {...songToggle} />}
         </VideoPane>
@@ -59,6 +67,7 @@ const MinePane: FC<ComparePanesProps> = ({ active, playback, overlayMode }) => {
     const { reference, mine, sync, comparison } = active;
     const [, player] = playback.players;
     const thumbnailSource = useThumbnailSource(mine.id);
+    const labelEdge = useLabelEdge(mine);
     const hasReferencePose = overlayMode === 'referencePose';
 
     const overlay = overlayMode !== 'off' && mine.poses && (
@@ -90,6 +99,7 @@ const MinePane: FC<ComparePanesProps> = ({ active, playback, overlayMode }) => {
         >
             <PaneLabel
                 label={joinDetails(t('videos.role.mine'), hasReferencePose && t('compare.ghost'))}
+                edge={labelEdge}
             />
             <PaneProblem problem={mine.problem} />
         </VideoPane>

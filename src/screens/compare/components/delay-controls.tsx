@@ -26,12 +26,12 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.surface,
     },
-    sliderRow: { paddingHorizontal: theme.spacing(2), marginVertical: theme.spacing(-1) },
+    sliderRow: { paddingHorizontal: theme.spacing(2), marginVertical: theme.spacing(-1.5) },
 }));
 
 export const DelaySwitch: FC<DelaySwitchProps> = (props) => (
     <View style={styles.switchPill}>
-        <SwitchRow label={t('compare.delay')} labelVariant="smallLabel" {...props} />
+        <SwitchRow label={t('compare.delay')} isCompact {...props} />
     </View>
 );
 

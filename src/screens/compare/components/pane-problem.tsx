@@ -21,7 +21,7 @@ const styles = StyleSheet.create((theme) => ({
 export const PaneProblem: FC<Pick<LoadedVideo, 'problem'>> = ({ problem }) =>
     problem && (
         <View style={styles.problem}>
-            <Text variant="captionLabel" color="onVideo" isCentered>
+            <Text variant="captionLabel" color="onVideo" isCentered isCompact numberOfLines={3}>
                 {t(`compare.notice.${problem}`)}
             </Text>
         </View>

@@ -10,6 +10,7 @@ import { getDisplayedScores } from '@/components/scores/get-displayed-scores';
 import { PartScoreRow } from '@/components/scores/part-score-row';
 import { ScoreRing } from '@/components/scores/score-ring';
 import { Text } from '@/components/text';
+import { useIsShortWindow } from '@/components/use-is-short-window';
 import { t } from '@/locale';
 import type { PlaybackController } from '@/playback/playback-controller';
 import type { Comparison } from '@/scoring';
@@ -25,12 +26,16 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.large,
         backgroundColor: theme.colors.surface,
     },
-    scores: { paddingVertical: theme.spacing(3), paddingHorizontal: theme.spacing(2) },
+    scores: (isShortWindow: boolean) => ({
+        paddingVertical: theme.spacing(isShortWindow ? 1.75 : 3),
+        paddingLeft: theme.spacing(2.5),
+        paddingRight: theme.spacing(2),
+    }),
     reviewButton: {
         alignItems: 'center',
         justifyContent: 'center',
         gap: theme.spacing(1),
-        paddingHorizontal: theme.spacing(1.5),
+        paddingHorizontal: theme.spacing(2),
         backgroundColor: theme.colors.raised,
     },
 }));
@@ -38,12 +43,17 @@ const styles = StyleSheet.create((theme) => ({
 const CurrentScores: FC<ScorePanelProps> = ({ comparison, controller }) => {
     const sampleTimeMs = useStore(controller.store, (state) => state.sampleTimeMs);
     const { overall, parts } = getDisplayedScores(comparison, sampleTimeMs);
+    const isShortWindow = useIsShortWindow();
 
     return (
-        <Row gap={2} isFlexible style={styles.scores}>
-            <ScoreRing score={overall} label={t('scores.overall')} size="medium" />
+        <Row gap={2} isFlexible style={styles.scores(isShortWindow)}>
+            <ScoreRing
+                score={overall}
+                label={t('scores.overall')}
+                size={isShortWindow ? 'small' : 'medium'}
+            />
             <Column isFlexible>
-                <PartScoreRow parts={parts} />
+                <PartScoreRow parts={parts} allowFontScaling={false} />
             </Column>
         </Row>
     );

@@ -43,7 +43,16 @@ export const ScoreGraph: FC<ScoreGraphProps> = ({ sessions }) => {
                         <Stop offset="1" stopColor={colors.accentText} stopOpacity={0} />
                     </LinearGradient>
                 </Defs>
-                {points.length > 1 && <Path d={areaPath} fill="url(#scoreArea)" />}
+                {points.length > 1 ? (
+                    <Path d={areaPath} fill="url(#scoreArea)" />
+                ) : (
+                    <Path
+                        d={`M0 ${points[0].y}H${width}`}
+                        stroke={colors.track}
+                        strokeWidth={2}
+                        strokeDasharray={[4, 6]}
+                    />
+                )}
                 <Path
                     d={linePath}
                     fill="none"

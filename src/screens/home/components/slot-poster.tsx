@@ -21,12 +21,12 @@ export const SlotPoster: FC<{ video: Video }> = ({ video }) => {
     return (
         <>
             <Thumbnail source={thumbnailSource} style={styles.thumbnail} />
-            <BottomScrim height={130} />
+            <BottomScrim height={150} />
             <Column style={styles.caption}>
-                <Text variant="label" color="onVideo" isCompact>
+                <Text variant="label" color="onVideo" isCompact numberOfLines={2}>
                     {getVideoTitle(video)}
                 </Text>
-                <Text variant="smallBody" color="onVideo" isCompact>
+                <Text variant="smallBody" color="onVideo" isCompact numberOfLines={2}>
                     {describeVideo(video)}
                 </Text>
             </Column>

@@ -29,7 +29,7 @@ interface SuggestionCardProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    thumbnail: { width: 76, height: 92, margin: theme.spacing(1), borderRadius: 18 },
+    thumbnail: { width: 64, height: 84, margin: theme.spacing(1), borderRadius: 18 },
 }));
 
 const SuggestionCard: FC<SuggestionCardProps> = ({ videoId, prompt, title, detail, onPress }) => {
@@ -39,13 +39,13 @@ const SuggestionCard: FC<SuggestionCardProps> = ({ videoId, prompt, title, detai
         <PressableCard fill="accent" onPress={onPress}>
             <Thumbnail source={thumbnailSource} style={styles.thumbnail} />
             <Column isFlexible>
-                <Text variant="smallLabel" color="onAccentSecondary">
+                <Text variant="smallLabel" color="onAccentSecondary" isNarrow>
                     {prompt}
                 </Text>
-                <Text variant="heading" color="onAccent" isCompact>
+                <Text variant="heading" color="onAccent" isNarrow numberOfLines={2}>
                     {title}
                 </Text>
-                <Text variant="smallBody" color="onAccentSecondary">
+                <Text variant="smallBody" color="onAccentSecondary" isNarrow>
                     {detail}
                 </Text>
             </Column>

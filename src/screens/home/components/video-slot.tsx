@@ -44,10 +44,10 @@ const ChoosePrompt: FC<{ role: VideoRole }> = ({ role }) => (
     <Column gap={3} align="center" style={styles.prompt}>
         <IconTile name="plus" fill="primary" color="onPrimary" />
         <Column gap={1}>
-            <Text variant="label" isCentered>
+            <Text variant="label" isCentered isNarrow>
                 {t('home.choose')}
             </Text>
-            <Text variant="smallBody" color="secondaryText" isCentered>
+            <Text variant="smallBody" color="secondaryText" isCentered isNarrow>
                 {t(`home.hint.${role}`)}
             </Text>
         </Column>

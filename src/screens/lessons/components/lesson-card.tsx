@@ -27,9 +27,13 @@ export const LessonCard: FC<LessonCardProps> = ({ lesson, bestScore, onPress }) 
     <PressableCard onPress={onPress}>
         <Thumbnail source={lesson.posterAsset} style={styles.poster} />
         <Column gap={0.5} isFlexible>
-            <Text variant="subheading">{lesson.title}</Text>
-            <Text variant="smallBody">{describeLesson(lesson)}</Text>
-            <Text variant="caption" color="secondaryText">
+            <Text variant="subheading" isNarrow>
+                {lesson.title}
+            </Text>
+            <Text variant="smallBody" isNarrow>
+                {describeLesson(lesson)}
+            </Text>
+            <Text variant="caption" color="secondaryText" isNarrow>
                 {joinDetails(lesson.genre, t('lessons.tempo', { tempoBpm: lesson.tempoBpm }))}
             </Text>
         </Column>

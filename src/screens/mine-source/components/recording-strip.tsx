@@ -34,7 +34,7 @@ const RecordingItem: FC<RecordingStripProps & { video: Video }> = ({ video, onSe
             }}
         >
             <Thumbnail source={thumbnailSource} style={styles.thumbnail} />
-            <Text variant="caption" isCentered>
+            <Text variant="caption" isCentered isNarrow>
                 {getVideoTitle(video)}
             </Text>
         </Pressable>
@@ -51,7 +51,7 @@ export const RecordingStrip: FC<RecordingStripProps> = ({ onSelected }) => {
 
     return (
         <Column gap={2}>
-            <Text variant="smallBody" color="secondaryText" role="heading">
+            <Text variant="smallBody" color="secondaryText" role="heading" isNarrow>
                 {t('home.mineSource.recordings')}
             </Text>
             <FlatList

@@ -9,6 +9,7 @@ import { PlayerArea } from '@/components/layout/player-area';
 import { Screen, ScreenFooter } from '@/components/layout/screen';
 import { Timeline } from '@/components/timeline';
 import { Transport } from '@/components/transport';
+import { useIsShortWindow } from '@/components/use-is-short-window';
 import { VideoPane } from '@/components/video-pane';
 import { MusicButton } from '@/components/video-pane/music-button';
 import { useOpenRecording } from '@/hooks/use-open-recording';
@@ -25,6 +26,7 @@ export const PracticeView: FC<{ reference: PlayableVideo }> = ({ reference }) =>
     const { durationMs } = reference;
     const [isMirrored, setIsMirrored] = useState(false);
     const songToggle = useSongToggle();
+    const isShortWindow = useIsShortWindow();
     const thumbnailSource = useThumbnailSource(reference.id);
     const openRecording = useOpenRecording(reference.id);
     const { controller, players, timeMs, hasFailed } = usePlayback([reference], {
@@ -77,6 +79,7 @@ export const PracticeView: FC<{ reference: PlayableVideo }> = ({ reference }) =>
                 <Button
                     label={t(section ? 'recording.recordPart' : 'recording.record')}
                     icon="record"
+                    isSmall={isShortWindow}
                     onPress={() => openRecording({ section, isMirrored })}
                 />
             </ScreenFooter>

@@ -1,11 +1,11 @@
 import { type FC, type PropsWithChildren, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Size } from '@/components/use-layout-size';
+import { type Size, useLayoutSize } from '@/components/use-layout-size';
 import { computeVideoLayout } from '@/components/video-pane/layout';
 import { PaneLabel } from '@/components/video-pane/pane-label';
 import { t } from '@/locale';
@@ -67,7 +67,7 @@ export const PictureInPicture: FC<PictureInPictureProps> = ({
     cameraView,
     canSwap,
 }) => {
-    const screenSize = useSafeAreaFrame();
+    const [screenSize, onLayout] = useLayoutSize(useWindowDimensions());
     const safeArea = useSafeAreaInsets();
     const [isSwapped, setIsSwapped] = useState(false);
     const insetSize = getInsetSize(isSwapped ? CAMERA_SIZE : referenceSize);
@@ -91,7 +91,7 @@ export const PictureInPicture: FC<PictureInPictureProps> = ({
         .onStart(() => swapViews());
 
     return (
-        <View style={styles.container}>
+        <View style={styles.container} onLayout={onLayout}>
             <Layer {...cameraLayer}>
                 {cameraView}
                 {!isSwapped && <FramingGuide />}

@@ -27,11 +27,11 @@ export const SafetyNote: FC = () => {
             <Card gap={3}>
                 <Row gap={3}>
                     <IconTile name="alert" />
-                    <Text variant="heading" role="heading">
+                    <Text variant="heading" role="heading" isNarrow>
                         {t('recording.safety.title')}
                     </Text>
                 </Row>
-                <Text color="secondaryText" maxFontSizeMultiplier={1.5}>
+                <Text color="secondaryText" isNarrow>
                     {t('recording.safety.message')}
                 </Text>
                 <Button

@@ -88,7 +88,7 @@ export const ShutterBar: FC<ShutterBarProps> = (props) => {
         <>
             {hint !== null && (
                 <View style={styles.hint} role="status">
-                    <Text variant="smallLabel" color="onVideo" isCentered>
+                    <Text variant="smallLabel" color="onVideo" isCentered isNarrow>
                         {hint}
                     </Text>
                 </View>

@@ -61,12 +61,7 @@ export const TopBar: FC<TopBarProps> = ({ phase, durationMs }) => {
             </Column>
             {isRecording && <ElapsedTime durationMs={durationMs} />}
             {!isRecording && song && (
-                <Badge
-                    icon="music"
-                    label={t('recording.musicPaused')}
-                    tone="overVideo"
-                    textVariant="smallLabel"
-                />
+                <Badge icon="music" label={t('recording.musicPaused')} tone="overVideo" />
             )}
             <Column align="flex-end" isFlexible>
                 {phase.name === 'idle' && <TimerButton />}

@@ -26,7 +26,7 @@ interface CorrectionListProps {
 }
 
 const styles = StyleSheet.create({
-    frames: { width: 116, height: 90 },
+    frames: { width: '33%', height: 90 },
 });
 
 const CorrectionCard: FC<CorrectionCardProps> = ({ active, correction }) => {
@@ -47,8 +47,10 @@ const CorrectionCard: FC<CorrectionCardProps> = ({ active, correction }) => {
                 <MomentFrame active={active} role="mine" tMs={tMs} />
             </Row>
             <Column isFlexible>
-                <Text variant="label">{describeCorrection(correction)}</Text>
-                <Text variant="smallBody" color="secondaryText">
+                <Text variant="label" isNarrow>
+                    {describeCorrection(correction)}
+                </Text>
+                <Text variant="smallBody" color="secondaryText" isNarrow>
                     {joinDetails(formatDuration(tMs), describeCorrectedPart(correction))}
                 </Text>
             </Column>

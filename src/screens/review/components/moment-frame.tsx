@@ -19,7 +19,7 @@ export const MomentFrame: FC<MomentFrameProps> = ({ active, role, tMs }) => {
     const offsetMs = role === 'mine' ? active.sync.offsetMs : 0;
     const imageUri = useVideoFrame(video.uri, tMs + offsetMs);
 
-    const overlay = role === 'mine' && video.poses && (
+    const overlay = role === 'mine' && imageUri && video.poses && (
         <StillSkeletonOverlay
             track={video.poses.track}
             tMs={tMs}

@@ -51,11 +51,11 @@ export const SummaryCard: FC<SummaryCardProps> = ({ active, comparison, correcti
                     {isComparableWithBest && overall !== null && (
                         <BestScoreBadge active={active} score={overall} />
                     )}
-                    <Text variant="subheading">
+                    <Text variant="subheading" isNarrow>
                         {isAligned ? getHeadline(comparison) : t('compare.notSynced')}
                     </Text>
                     {corrections.length > 0 && (
-                        <Text variant="smallBody" color="secondaryText">
+                        <Text variant="smallBody" color="secondaryText" isNarrow>
                             {summariseCorrections(corrections)}
                         </Text>
                     )}

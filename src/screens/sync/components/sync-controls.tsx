@@ -7,6 +7,7 @@ import { SwitchRow } from '@/components/controls/switch-row';
 import { Column, Row } from '@/components/layout/stacks';
 import { Text } from '@/components/text';
 import { useGoBack } from '@/components/use-go-back';
+import { useIsShortWindow } from '@/components/use-is-short-window';
 import { t } from '@/locale';
 import { formatOffset } from '@/locale/format';
 import { roundToSample } from '@/playback/playback-controller';
@@ -27,6 +28,8 @@ export const SyncControls: FC<{ active: ActiveComparison }> = ({ active }) => {
     const { reference, mine, sync, manualSync } = active;
     const changeSync = useChangeSync(active);
     const goBack = useGoBack();
+    // In a short window the sheet reaches the score panel, so it grows to cover all of it.
+    const rowGap = useIsShortWindow() ? 2 : 0;
     const minOffsetMs = Math.min(
         roundToSample(MIN_OVERLAP_MS - reference.durationMs),
         -SAMPLE_INTERVAL_MS,
@@ -45,7 +48,7 @@ export const SyncControls: FC<{ active: ActiveComparison }> = ({ active }) => {
     }
 
     return (
-        <Column>
+        <Column gap={rowGap}>
             <Row gap={3}>
                 <Slider
                     label={t('compare.sync.offset')}
@@ -75,6 +78,7 @@ export const SyncControls: FC<{ active: ActiveComparison }> = ({ active }) => {
             </Row>
             <SwitchRow
                 label={t('compare.sync.mirror')}
+                isCompact
                 isOn={sync.isMirrored}
                 onChange={(isMirrored) => changeSync({ ...sync, isMirrored })}
             />
