@@ -3,7 +3,7 @@ import { expect, type Locator, type Page, test as baseTest } from '@playwright/t
 type Role = Parameters<Page['getByRole']>[0];
 
 /** Drives the browser preview by accessible names. */
-export class Preview {
+class Preview {
     constructor(readonly page: Page) {}
 
     getControl(name: string | RegExp, role: Role = 'button'): Locator {

@@ -3,16 +3,16 @@ import { createDanceTrack, rotateJoint, scoreTracks } from '../../test/tracks';
 
 const createScores = (score = 90) => new Float32Array(100).fill(score);
 
-test.each([12_000, 800])('finds a 1 s fault centred at %i ms', (centreMs) => {
+test.each([12_000, 800])('finds a 1 s fault centred at %i ms', (centerMs) => {
     const dance = createDanceTrack({ durationMs: 30_000 });
     const mine = rotateJoint(dance, {
         jointName: 'leftElbow',
         angleDeg: 78,
-        startMs: centreMs - 500,
-        endMs: centreMs + 500,
+        startMs: centerMs - 500,
+        endMs: centerMs + 500,
     });
 
-    expect(scoreTracks(dance, mine).worstTMs).toBe(centreMs);
+    expect(scoreTracks(dance, mine).worstTMs).toBe(centerMs);
 });
 
 test('prefers the lower 1 s average to the lower minimum', () => {

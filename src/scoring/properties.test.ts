@@ -54,19 +54,19 @@ const faultArbitrary = fc
         partName: fc.constantFrom('leftArm', 'rightArm', 'leftLeg', 'rightLeg'),
         jointIndex: fc.constantFrom(0, 1),
         angleDeg: fc.oneof(fc.integer({ min: 30, max: 120 }), fc.integer({ min: -120, max: -30 })),
-        centreMs: fc.integer({ min: 3000, max: 7000 }),
+        centerMs: fc.integer({ min: 3000, max: 7000 }),
     })
-    .map(({ copy: { reference, mine, offsetMs }, partName, jointIndex, angleDeg, centreMs }) => {
+    .map(({ copy: { reference, mine, offsetMs }, partName, jointIndex, angleDeg, centerMs }) => {
         const faultyCopy = rotateJoint(mine, {
             jointName: PART_ANGLE_NAMES[partName][jointIndex],
             angleDeg,
-            startMs: centreMs + offsetMs - 500,
-            endMs: centreMs + offsetMs + 500,
+            startMs: centerMs + offsetMs - 500,
+            endMs: centerMs + offsetMs + 500,
         });
 
         return {
             partName,
-            centreMs,
+            centerMs,
             comparison: scoreTracks(reference, faultyCopy, alignTracks(reference, faultyCopy)),
         };
     });
@@ -95,18 +95,18 @@ test('scores any copy at least 99', () => {
 
 test('puts worstTMs within 300 ms of the middle of a 1 s fault', () => {
     fc.assert(
-        fc.property(faultArbitrary, ({ comparison, centreMs }) => {
-            expect(Math.abs(comparison.worstTMs! - centreMs)).toBeLessThanOrEqual(300);
+        fc.property(faultArbitrary, ({ comparison, centerMs }) => {
+            expect(Math.abs(comparison.worstTMs! - centerMs)).toBeLessThanOrEqual(300);
         }),
     );
 });
 
 test('lowers only the score of the bent limb', () => {
     fc.assert(
-        fc.property(faultArbitrary, ({ comparison, centreMs, partName }) => {
+        fc.property(faultArbitrary, ({ comparison, centerMs, partName }) => {
             const { parts } = getRangeScores(comparison.series, {
-                startMs: centreMs - 500,
-                endMs: centreMs + 500,
+                startMs: centerMs - 500,
+                endMs: centerMs + 500,
             });
 
             expect(PART_NAMES.filter((name) => parts[name] !== 100)).toEqual([partName]);

@@ -68,13 +68,13 @@ function applyRule(rule: ShapeRule, errors: JointError[], gapDeg: number): Shape
     };
 }
 
-/** Returns every correction of `part` that the window around `centreIndex` supports, best first. */
+/** Returns every correction of `part` that the window around `centerIndex` supports, best first. */
 export function findShapeFaults(
     pair: TrackPair,
     part: PartName,
-    centreIndex: number,
+    centerIndex: number,
 ): ShapeFault[] {
-    const frameIndices = getWindowFrameIndices(pair.comparison.series[part], centreIndex);
+    const frameIndices = getWindowFrameIndices(pair.comparison.series[part], centerIndex);
     const { angles } = computeWindowDifferences(pair, frameIndices);
     const gapDeg = computeSum(
         PART_ANGLE_NAMES[part].flatMap((name) => Array.from(angles[name], Math.abs)),

@@ -40,9 +40,9 @@ function computeMeanError(differences: Angles, parts: readonly PartName[]): numb
 export function findTimeShiftMs(
     pair: TrackPair,
     part: PartName,
-    centreIndex: number,
+    centerIndex: number,
 ): number | null {
-    const frameIndices = getWindowFrameIndices(pair.comparison.series[part], centreIndex);
+    const frameIndices = getWindowFrameIndices(pair.comparison.series[part], centerIndex);
     const differences = computeWindowDifferences(pair, frameIndices).angles;
     const partErrorDeg = computeMeanError(differences, [part]);
     const bodyErrorDeg = computeMeanError(differences, PART_NAMES);

@@ -104,12 +104,12 @@ export function isCleanComparison(comparison: Comparison): boolean {
     );
 }
 
-/** Returns the frames of the window around `centreIndex` that have a score, nearest first. */
-export function getWindowFrameIndices(scores: Float32Array, centreIndex: number): number[] {
-    const frameIndices = [centreIndex];
+/** Returns the frames of the window around `centerIndex` that have a score, nearest first. */
+export function getWindowFrameIndices(scores: Float32Array, centerIndex: number): number[] {
+    const frameIndices = [centerIndex];
 
     for (let distance = 1; distance <= WINDOW_RADIUS; distance++) {
-        frameIndices.push(centreIndex - distance, centreIndex + distance);
+        frameIndices.push(centerIndex - distance, centerIndex + distance);
     }
 
     return frameIndices.filter((frameIndex) => isScored(scores[frameIndex]));

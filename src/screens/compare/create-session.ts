@@ -1,33 +1,10 @@
 import type { Session } from '@/db/schema';
 import type { PlayedFrames } from '@/playback/played-frames';
-import {
-    type Comparison,
-    getMeanScores,
-    getRangeScores,
-    PART_NAMES,
-    type PartName,
-    SAMPLE_INTERVAL_MS,
-} from '@/scoring';
+import { findWorstPart, getMeanScores, SAMPLE_INTERVAL_MS } from '@/scoring';
 import type { ActiveComparison } from '@/stores/comparison';
 import { getVideoTitle } from '@/videos/names';
 
 const MIN_PLAYED_MS = 3000;
-/** Half of the window in which the biggest gap is measured. */
-const GAP_RADIUS_MS = 500;
-
-function findWorstPart({ series, worstTMs }: Comparison): PartName | null {
-    if (worstTMs === null) {
-        return null;
-    }
-
-    const { parts } = getRangeScores(series, {
-        startMs: worstTMs - GAP_RADIUS_MS,
-        endMs: worstTMs + GAP_RADIUS_MS,
-    });
-    const lowestScore = Math.min(...PART_NAMES.map((part) => parts[part] ?? Infinity));
-
-    return PART_NAMES.find((part) => parts[part] === lowestScore) ?? null;
-}
 
 /** Returns null while too little has been played, or none of it is scored. */
 export function createSession(
