@@ -6,19 +6,17 @@ interface AdjustableOptions {
     min: number;
     max: number;
     valueText: string;
-    step: number;
-    onChange: (value: number) => void;
+    onAdjust: (direction: 1 | -1) => void;
 }
 
-/** Props that let a screen reader announce a dragged control and change it by `step`. */
+/** Props that let a screen reader announce a dragged control and change it in steps. */
 export function createAdjustableProps({
     label,
     value,
     min,
     max,
     valueText,
-    step,
-    onChange,
+    onAdjust,
 }: AdjustableOptions): ViewProps {
     return {
         accessible: true,
@@ -31,6 +29,6 @@ export function createAdjustableProps({
         'aria-valuetext': valueText,
         accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
         onAccessibilityAction: ({ nativeEvent }) =>
-            onChange(nativeEvent.actionName === 'increment' ? value + step : value - step),
+            onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1),
     };
 }

@@ -71,7 +71,10 @@ export const Slider: FC<SliderProps> = (props) => {
             <View
                 style={styles.slider}
                 onLayout={onLayout}
-                {...createAdjustableProps({ ...props, onChange: changeValue })}
+                {...createAdjustableProps({
+                    ...props,
+                    onAdjust: (direction) => changeValue(value + direction * step),
+                })}
             >
                 <View style={styles.track}>
                     <View style={[styles.fill, { width: thumbX + THUMB_SIZE / 2 }]} />

@@ -88,8 +88,7 @@ export const LoopHandle: FC<LoopHandleProps> = ({
                     valueText: formatTimecode(timeMs),
                     min: scale.startMs,
                     max: scale.endMs,
-                    step: ADJUSTMENT_STEP_MS,
-                    onChange: onMove,
+                    onAdjust: (direction) => onMove(timeMs + direction * ADJUSTMENT_STEP_MS),
                 })}
             >
                 <View style={styles.handle(name, isEnabled)}>

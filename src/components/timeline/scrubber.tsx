@@ -19,11 +19,16 @@ interface ScrubberProps extends PropsWithChildren {
 
 /** Seeks to where `children` are tapped or dragged. */
 export const Scrubber: FC<ScrubberProps> = ({ controller, scale, children }) => {
-    // Whole seconds, so that a screen reader can keep up during playback.
-    const announcedTimeMs = useStore(
-        controller.store,
-        ({ sampleTimeMs }) => sampleTimeMs - (sampleTimeMs % ADJUSTMENT_STEP_MS),
+    // A screen reader is given no time during playback, because it would talk over the music.
+    const pausedTimeMs = useStore(controller.store, (state) =>
+        state.isPlaying ? null : state.sampleTimeMs,
     );
+
+    function seekByStep(direction: 1 | -1): void {
+        controller.seekTo(
+            controller.store.getState().sampleTimeMs + direction * ADJUSTMENT_STEP_MS,
+        );
+    }
 
     function seekToX(x: number): void {
         controller.seekTo(scale.startMs + (x - TRACK_INSET) * getMsPerPoint(scale));
@@ -47,12 +52,14 @@ export const Scrubber: FC<ScrubberProps> = ({ controller, scale, children }) => 
             <View
                 {...createAdjustableProps({
                     label: t('playback.timeline'),
-                    value: announcedTimeMs,
-                    valueText: formatTimecode(announcedTimeMs),
+                    value: pausedTimeMs ?? scale.startMs,
+                    valueText:
+                        pausedTimeMs === null
+                            ? t('playback.playing')
+                            : formatTimecode(pausedTimeMs),
                     min: scale.startMs,
                     max: scale.endMs,
-                    step: ADJUSTMENT_STEP_MS,
-                    onChange: (timeMs) => controller.seekTo(timeMs),
+                    onAdjust: seekByStep,
                 })}
             >
                 {children}
