@@ -35,12 +35,14 @@ function createDirectionSubtractor(
     const farWeight = Math.abs(lag - nearLag);
     const wrapDifference = segmentName === 'shoulderLine' ? wrapLineAngle : wrapAngle;
 
+    // Without a JIT the calls dominate the cost, so values within ±90 skip wrapDifference.
     return (referenceDeg, frameIndex) => {
-        const nearValue = mineValues[frameIndex + nearLag];
-        const step =
-            farWeight && (wrapDifference(mineValues[frameIndex + farLag] - nearValue) || 0);
+        const nearDeg = mineValues[frameIndex + nearLag];
+        const stepDeg = mineValues[frameIndex + farLag] - nearDeg || 0;
+        const shortStepDeg = stepDeg > 90 || stepDeg < -90 ? wrapDifference(stepDeg) : stepDeg;
+        const errorDeg = nearDeg + farWeight * shortStepDeg - referenceSign * referenceDeg;
 
-        return wrapDifference(nearValue + farWeight * step - referenceSign * referenceDeg);
+        return errorDeg > 90 || errorDeg < -90 ? wrapDifference(errorDeg) : errorDeg;
     };
 }
 

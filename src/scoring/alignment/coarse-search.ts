@@ -64,6 +64,9 @@ export function* findPeaks(
     const lags = listFrameIndices({ startIndex: minLag, endIndex: maxLag + 1 }).filter(
         (lag) => lag % binSize === 0,
     );
+
+    yield;
+
     const norms = Float32Array.from(lags, (lag) =>
         Math.sqrt(
             sumReferenceEnergy(-lag, mineCount - lag) +
