@@ -1,5 +1,5 @@
-import { createServicesWithSessions, createSessionRow, getSessions } from '../../test/app/sessions';
 import { listSessionReferences, listSessions, saveSession } from './sessions';
+import { createServicesWithSessions, createSessionRow, getSessions } from '../../test/app/sessions';
 
 test('refuses a session whose video has no row', async () => {
     const { database } = await createServicesWithSessions({});

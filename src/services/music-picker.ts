@@ -11,9 +11,7 @@ export type SongPickResult =
     | { status: 'notPlayable' };
 
 export type SongLookupResult =
-    | { status: 'found'; uri: string }
-    | { status: 'denied' }
-    | { status: 'missing' };
+    { status: 'found'; uri: string } | { status: 'denied' } | { status: 'missing' };
 
 /** Shows the app's own song list; resolves to null when the user closes it. */
 export type SongListPresenter = (songs: Song[]) => Promise<Song | null>;

@@ -1,5 +1,7 @@
 import type { JointName, PoseTrack } from '@/scoring';
 
+import { samplePose } from './pose-sampling';
+import { createRetargeting, retargetPose } from './retarget-pose';
 import {
     createDanceTrack,
     mapJoints,
@@ -7,8 +9,6 @@ import {
     removeJoints,
     rotateJoint,
 } from '../../../test/tracks';
-import { samplePose } from './pose-sampling';
-import { createRetargeting, retargetPose } from './retarget-pose';
 
 const TIME_MS = 2000;
 const REFERENCE = createDanceTrack({ durationMs: 6000 });
