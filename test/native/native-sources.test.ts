@@ -43,8 +43,12 @@ test('uses the same Media3 version as expo-video', () => {
     ]);
 });
 
-test('builds every patched package from source, since a precompiled one ignores its patch', () => {
-    const patchedPackages = findMatches('patches', '.patch', /^\+\+\+ b\/node_modules\/(.+?)\//gm);
+test('builds each package with patched Swift from source, since a binary ignores the patch', () => {
+    const patchedPackages = findMatches(
+        'patches',
+        '.patch',
+        /^\+\+\+ b\/node_modules\/(.+?)\/ios\//gm,
+    );
 
     expect(patchedPackages.flat()).toEqual(expo.autolinking.ios.buildFromSource);
 });
