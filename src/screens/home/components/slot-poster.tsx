@@ -21,7 +21,7 @@ export const SlotPoster: FC<{ video: Video }> = ({ video }) => {
     return (
         <>
             <Thumbnail source={thumbnailSource} style={styles.thumbnail} />
-            <BottomScrim height={150} />
+            <BottomScrim height={180} />
             <Column style={styles.caption}>
                 <Text variant="label" color="onVideo" isCompact numberOfLines={2}>
                     {getVideoTitle(video)}

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type FC, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/buttons/button';
 import { TextField } from '@/components/controls/text-field';
@@ -12,6 +13,10 @@ import { useRenameVideo } from '@/hooks/use-videos';
 import { getMessage, t } from '@/locale';
 import { useServices } from '@/services/context';
 import { getVideoTitle } from '@/videos/names';
+
+const styles = StyleSheet.create((theme) => ({
+    label: { paddingTop: theme.spacing(4), paddingHorizontal: theme.spacing(5) },
+}));
 
 export const RenameForm: FC<{ video: Video }> = ({ video }) => {
     const { dialogs } = useServices();
@@ -51,6 +56,7 @@ export const RenameForm: FC<{ video: Video }> = ({ video }) => {
             <Text
                 variant="smallBody"
                 color={name === '' ? 'destructive' : 'secondaryText'}
+                style={styles.label}
                 aria-live="polite"
             >
                 {t(name === '' ? 'videos.rename.empty' : 'videos.rename.label')}
