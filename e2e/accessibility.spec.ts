@@ -63,6 +63,25 @@ for (const appearance of ['Dark', 'Light']) {
             }
         });
 
+        test('Analysis is accessible', async ({ page, preview }) => {
+            await page.goto('/?scenario=slowDetector');
+            await preview.chooseLesson('Disco points');
+            await preview.chooseMineSample('Disco points at home');
+            await preview.pressControl('Compare');
+            await page.getByText(/^Analysing \d+%$/).waitFor();
+
+            await expectAccessibleScreen(page);
+        });
+
+        test('the rename form is accessible', async ({ page, preview }) => {
+            await preview.pressControl(/^Reference:/);
+            await preview.pressControl('Disco points at home');
+            await preview.pressControl('Rename reference');
+            await preview.getControl('Name', 'textbox').waitFor();
+
+            await expectAccessibleScreen(page);
+        });
+
         test('the song list and Practice are accessible', async ({ page, preview }) => {
             await preview.chooseLesson('Step touch');
 
